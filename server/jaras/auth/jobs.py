@@ -1,0 +1,3 @@
+from jaras.core.scheduler import Job
+
+AUTH_JOBS: list[Job] = []

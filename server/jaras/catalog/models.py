@@ -1,0 +1,57 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from jaras.core.clock import get_current_time
+from jaras.core.models import CreationTime, Model, PrimaryKey
+from jaras.core.money import ZERO
+
+
+class DiscountType(StrEnum):
+    NONE = "none"
+    PERCENT = "percent"
+    FIXED = "fixed"
+
+
+class Category(Model):
+    __tablename__ = "categories"
+
+    id: Mapped[PrimaryKey]
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"), index=True)
+    name: Mapped[str]
+    sort_order: Mapped[int]
+
+
+class Product(Model):
+    __tablename__ = "products"
+    __table_args__ = (
+        CheckConstraint("price > 0", "positive_price"),
+        CheckConstraint("stock_qty >= 0 AND reserved_qty >= 0", "non_negative_stock"),
+        Index(None, "store_id", "category_id", "search_key", "id"),
+    )
+
+    id: Mapped[PrimaryKey]
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
+    category_id: Mapped[UUID | None] = mapped_column(ForeignKey("categories.id"), index=True)
+    name: Mapped[str]
+    # `create_search_key(name)`.
+    search_key: Mapped[str]
+    description: Mapped[str] = mapped_column(default="")
+    price: Mapped[Decimal]
+    discount_type: Mapped[DiscountType] = mapped_column(default=DiscountType.NONE)
+    discount_value: Mapped[Decimal] = mapped_column(default=ZERO)
+    discount_start: Mapped[date | None]
+    discount_end: Mapped[date | None]
+    track_stock: Mapped[bool] = mapped_column(default=False)
+    stock_qty: Mapped[int] = mapped_column(default=0)
+    # The sum of `OrderItem.reserved_qty` over this product's order items.
+    reserved_qty: Mapped[int] = mapped_column(default=0)
+    # A product that is switched off becomes available again at `unavailable_until`, if set.
+    available: Mapped[bool] = mapped_column(default=True)
+    unavailable_until: Mapped[datetime | None]
+    image_urls: Mapped[list[str]] = mapped_column(default=list)
+    updated_at: Mapped[CreationTime] = mapped_column(onupdate=get_current_time)

@@ -1,0 +1,75 @@
+"""ASGI middleware that applies to every HTTP request."""
+
+import time
+from uuid import uuid4
+
+import structlog
+from starlette.datastructures import Headers, MutableHeaders
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from jaras.core.clock import get_current_time
+from jaras.core.error_handlers import create_error_response
+from jaras.core.errors import PayloadTooLargeError
+
+MAX_JSON_BYTES = 256 * 1024
+# The largest image, 10 MB, plus multipart framing.
+MAX_UPLOAD_BYTES = 10 * 1024 * 1024 + 16 * 1024
+
+logger = structlog.get_logger()
+
+
+class RequestContextMiddleware:
+    """Logs each request under an id, and returns that id and the server's time in headers."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self._app(scope, receive, send)
+            return
+        request_id = uuid4().hex
+        start_time = time.perf_counter()
+        structlog.contextvars.bind_contextvars(request_id=request_id)
+
+        async def send_with_headers(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                headers = MutableHeaders(scope=message)
+                headers["X-Request-Id"] = request_id
+                headers["X-Server-Time"] = get_current_time().isoformat(timespec="milliseconds")
+                logger.info(
+                    "request",
+                    method=scope["method"],
+                    # The template, not the URL: a path can hold an invite code.
+                    route=getattr(scope.get("route"), "path", None),
+                    status=message["status"],
+                    duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
+                )
+            await send(message)
+
+        await self._app(scope, receive, send_with_headers)
+
+
+class BodyLimitMiddleware:
+    """Applies Starlette's body limit and replaces its plain-text 413 with an error body."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        max_bytes = MAX_UPLOAD_BYTES if scope.get("path") == "/media" else MAX_JSON_BYTES
+        is_replaced = False
+
+        async def send_or_replace(message: Message) -> None:
+            nonlocal is_replaced
+            if (
+                message.get("status") == 413
+                and "json" not in Headers(scope=message)["content-type"]
+            ):
+                is_replaced = True
+                await create_error_response(PayloadTooLargeError(max_bytes))(scope, receive, send)
+            elif not is_replaced:
+                await send(message)
+
+        await RequestBodyLimitMiddleware(self._app, max_bytes)(scope, receive, send_or_replace)

@@ -1,0 +1,3 @@
+from jaras.core.scheduler import Job
+
+FINANCE_JOBS: list[Job] = []

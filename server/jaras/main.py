@@ -1,0 +1,72 @@
+"""The application factory: `uvicorn jaras.main:create_app --factory`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import structlog
+from fastapi import FastAPI
+
+from jaras.api import create_api
+from jaras.auth.jobs import AUTH_JOBS
+from jaras.core.context import ServerContext
+from jaras.core.database import Database
+from jaras.core.logs import configure_logging
+from jaras.core.scheduler import create_scheduler
+from jaras.core.senders import MailSender, PushSender
+from jaras.core.settings import Settings, load_settings
+from jaras.core.smtp import SmtpMailSender
+from jaras.finance.jobs import FINANCE_JOBS
+from jaras.media.jobs import MEDIA_JOBS
+from jaras.notifications.jobs import NOTIFICATIONS_JOBS
+from jaras.orders.jobs import ORDERS_JOBS
+from jaras.realtime.hub import Hub
+from jaras.realtime.listener import run_listener
+from jaras.team.jobs import TEAM_JOBS
+
+JOBS = [
+    *AUTH_JOBS,
+    *FINANCE_JOBS,
+    *MEDIA_JOBS,
+    *NOTIFICATIONS_JOBS,
+    *ORDERS_JOBS,
+    *TEAM_JOBS,
+]
+
+logger = structlog.get_logger()
+
+
+def create_app(
+    settings: Settings | None = None,
+    push_sender: PushSender | None = None,
+    mail_sender: MailSender | None = None,
+) -> FastAPI:
+    """Create the server. Arguments left out are built from the environment."""
+    settings = settings or load_settings(Settings)
+    configure_logging()
+    app = create_api(run_background_services)
+    app.state.hub = Hub()
+    app.state.context = ServerContext(
+        settings=settings,
+        database=Database(settings.database_url, settings.database_pool_size),
+        push_sender=push_sender,
+        mail_sender=mail_sender or create_mail_sender(settings),
+    )
+    return app
+
+
+def create_mail_sender(settings: Settings) -> MailSender | None:
+    if settings.smtp_url is None:
+        logger.warning("feature_disabled", feature="e-mail", missing_setting="SMTP_URL")
+        return None
+    return SmtpMailSender(settings.smtp_url, settings.mail_from)
+
+
+@asynccontextmanager
+async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
+    context: ServerContext = app.state.context
+    scheduler = create_scheduler(context, JOBS if context.settings.scheduler_enabled else [])
+    async with run_listener(context, app.state.hub):
+        scheduler.start()
+        yield
+        scheduler.shutdown()
+    await context.database.engine.dispose()

@@ -1,0 +1,3 @@
+from jaras.core.scheduler import Job
+
+MEDIA_JOBS: list[Job] = []

@@ -1,0 +1,3 @@
+from jaras.core.scheduler import Job
+
+NOTIFICATIONS_JOBS: list[Job] = []

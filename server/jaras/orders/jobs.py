@@ -1,0 +1,3 @@
+from jaras.core.scheduler import Job
+
+ORDERS_JOBS: list[Job] = []

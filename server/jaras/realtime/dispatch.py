@@ -1,0 +1,38 @@
+"""Delivery of committed events to this worker's connections."""
+
+from jaras.auth.principals import Principal
+from jaras.auth.sessions import authenticate_token
+from jaras.core.context import ServerContext
+from jaras.core.errors import UnauthenticatedError
+from jaras.core.events import AccessChangedEvent, Audience, Event, FrameEvent
+from jaras.realtime.connection import CloseCode, Connection
+from jaras.realtime.hub import Hub
+from jaras.realtime.schemas import MembershipChange, MembershipUpdatedFrame
+
+
+async def dispatch_event(context: ServerContext, hub: Hub, event: Event) -> None:
+    match event:
+        case FrameEvent():
+            hub.broadcast_frame(event.audience, event.frame_json)
+        case AccessChangedEvent():
+            for connection in hub.find_connections(Audience(user_id=event.user_id)):
+                await reauthorize_connection(context, hub, connection)
+
+
+async def load_principal(context: ServerContext, token: str) -> Principal:
+    async with context.database.open_transaction() as session:
+        return await authenticate_token(session, context.settings, token)
+
+
+async def reauthorize_connection(context: ServerContext, hub: Hub, connection: Connection) -> None:
+    """Reload what `connection` may read, and close it if its session has ended."""
+    async with connection.authorization_lock:
+        try:
+            principal = await load_principal(context, connection.token)
+        except UnauthenticatedError:
+            connection.request_close(CloseCode.UNAUTHENTICATED)
+            return
+        if principal != connection.principal:
+            hub.replace_principal(connection, principal)
+            frame = MembershipUpdatedFrame(data=MembershipChange(user_id=principal.id))
+            connection.enqueue_frame(frame.model_dump_json())

@@ -1,0 +1,31 @@
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from jaras.core.events import AccessChangedEvent, publish_event
+from jaras.core.permissions import Permission, Role
+from jaras.hours.models import OpeningHours
+from jaras.orders.models import OrderCounter
+from jaras.stores.models import Store
+from jaras.stores.schemas import StoreCreate
+from jaras.team.models import Membership
+
+_ALL_DAY = [{"opens": "00:00", "closes": "00:00", "overnight": True}]
+
+
+async def insert_store(session: AsyncSession, owner_id: UUID, details: StoreCreate) -> Store:
+    """Create a store that is open all day, with `owner_id` as its only member."""
+    store = Store(owner_id=owner_id, **details.model_dump(by_alias=False))
+    session.add(store)
+    await session.flush()
+    session.add(
+        Membership(
+            store_id=store.id, user_id=owner_id, role=Role.OWNER, permissions=list(Permission)
+        )
+    )
+    session.add(OrderCounter(store_id=store.id))
+    session.add_all(
+        OpeningHours(store_id=store.id, weekday=weekday, intervals=_ALL_DAY) for weekday in range(7)
+    )
+    publish_event(session, AccessChangedEvent(user_id=owner_id))
+    return store

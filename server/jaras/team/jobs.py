@@ -1,0 +1,3 @@
+from jaras.core.scheduler import Job
+
+TEAM_JOBS: list[Job] = []

@@ -1,0 +1,64 @@
+import pytest
+from websockets.exceptions import ConnectionClosed, InvalidStatus
+
+from tests.support.callers import STORE_DETAILS
+from tests.support.client import ApiClient
+from tests.support.concurrency import wait_until
+
+
+def receive_close_code(socket):
+    with pytest.raises(ConnectionClosed) as closure:
+        socket.receive_frame("pong")
+    return closure.value.rcvd.code
+
+
+def test_invalid_token_fails_the_handshake(server):
+    with pytest.raises(InvalidStatus, match="403"), ApiClient(server.http, "invalid").open_socket():
+        pass
+
+
+def test_ping_is_answered_with_server_time(owner):
+    with owner.open_socket() as socket:
+        socket.send_frame("ping")
+
+        assert socket.receive_frame("pong")["serverTime"].startswith("2027-01-11T09:0")
+
+
+def test_malformed_frame_is_answered_with_error(owner):
+    with owner.open_socket() as socket:
+        socket.connection.send("{")
+
+        assert socket.receive_frame("error")["code"] == "invalid_input"
+
+
+def test_oversized_frame_closes_the_socket(owner):
+    with owner.open_socket() as socket:
+        socket.send_frame("ping", padding="x" * 17_000)
+
+        assert receive_close_code(socket) == 1009
+
+
+def test_sign_out_closes_the_socket(owner):
+    with owner.open_socket() as socket:
+        owner.post("/auth/logout")
+
+        assert receive_close_code(socket) == 4401
+
+
+def test_new_membership_is_announced(owner):
+    with owner.open_socket() as socket:
+        owner.post("/stores", **STORE_DETAILS)
+
+        assert socket.receive_frame("membership.updated") == {"userId": owner.id}
+
+
+def test_lost_listener_closes_sockets(server, owner):
+    with owner.open_socket() as socket:
+        server.execute_sql(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND query LIKE 'LISTEN%'"
+        )
+        close_code = receive_close_code(socket)
+    wait_until(lambda: server.app.state.hub.is_listening)
+
+    assert close_code == 1013
