@@ -10,6 +10,7 @@ import jaras.hours.models
 import jaras.media.models
 import jaras.notifications.models
 import jaras.orders.models
+import jaras.preparation.models
 import jaras.reviews.models
 import jaras.stores.models
 import jaras.team.models
