@@ -5,6 +5,10 @@ from dataclasses import dataclass
 from enum import Enum, StrEnum, auto
 from typing import Protocol
 
+# Gorush's default `core.max_notification`.
+MAX_PUSH_BATCH_SIZE = 100
+PUSH_TIMEOUT_SECONDS = 10
+
 
 @dataclass(frozen=True)
 class Mail:
@@ -41,5 +45,8 @@ class PushOutcome(Enum):
 
 class PushSender(Protocol):
     async def send_messages(self, messages: Sequence[PushMessage]) -> list[PushOutcome]:
-        """Return one outcome for each of `messages`, in the same order."""
+        """Return one outcome for each of `messages`, in order, within `PUSH_TIMEOUT_SECONDS`.
+
+        `messages` has 1 to `MAX_PUSH_BATCH_SIZE` items.
+        """
         ...
