@@ -5,7 +5,7 @@ from uuid import UUID
 from babel.numbers import list_currencies
 from pydantic import AfterValidator, Field
 
-from jaras.core.money import Money
+from jaras.core.money import Money, MoneyInput
 from jaras.core.schemas import Latitude, Longitude, PhoneNumber, Schema, Text, TimezoneName
 from jaras.stores.models import StoreStatus
 
@@ -20,6 +20,7 @@ StoreName = Annotated[Text, Field(min_length=1, max_length=80)]
 StoreCategory = Annotated[Text, Field(min_length=1, max_length=60)]
 AddressText = Annotated[Text, Field(min_length=1, max_length=300)]
 CurrencyCode = Annotated[Text, Field(max_length=3), AfterValidator(_validate_currency)]
+DeliveryAmount = Annotated[MoneyInput, Field(ge=0)]
 
 
 class StoreCreate(Schema):
