@@ -3,12 +3,14 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from jaras.core.clock import get_current_time
 from jaras.core.models import CreationTime, Model, PrimaryKey
 from jaras.core.money import ZERO
+
+UNCATEGORISED_SORT_ORDER = 2**31 - 1
 
 
 class DiscountType(StrEnum):
@@ -31,12 +33,16 @@ class Product(Model):
     __table_args__ = (
         CheckConstraint("price > 0", "positive_price"),
         CheckConstraint("stock_qty >= 0 AND reserved_qty >= 0", "non_negative_stock"),
-        Index(None, "store_id", "category_id", "search_key", "id"),
+        UniqueConstraint("request_id", "store_id"),
+        Index(None, "store_id", "category_sort_order", "search_key", "id"),
     )
 
     id: Mapped[PrimaryKey]
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
     category_id: Mapped[UUID | None] = mapped_column(ForeignKey("categories.id"), index=True)
+    # A copy of `Category.sort_order`, so that one index holds the order of the product list.
+    category_sort_order: Mapped[int] = mapped_column(server_default=str(UNCATEGORISED_SORT_ORDER))
+    request_id: Mapped[UUID | None]
     name: Mapped[str]
     # `create_search_key(name)`.
     search_key: Mapped[str]
@@ -55,3 +61,15 @@ class Product(Model):
     unavailable_until: Mapped[datetime | None]
     image_urls: Mapped[list[str]] = mapped_column(default=list)
     updated_at: Mapped[CreationTime] = mapped_column(onupdate=get_current_time)
+
+
+class StockAdjustment(Model):
+    """A stock delta that was applied, kept so that a retry with its `request_id` is not."""
+
+    __tablename__ = "stock_adjustments"
+
+    product_id: Mapped[UUID] = mapped_column(
+        ForeignKey("products.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    request_id: Mapped[UUID] = mapped_column(primary_key=True)

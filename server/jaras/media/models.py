@@ -1,7 +1,8 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from jaras.core.models import CreationTime, Model, PrimaryKey
@@ -15,6 +16,9 @@ class MediaPurpose(StrEnum):
 
 class Upload(Model):
     __tablename__ = "uploads"
+    __table_args__ = (
+        Index(None, "usage_check_at", postgresql_where=text("usage_check_at IS NOT NULL")),
+    )
 
     id: Mapped[PrimaryKey]
     url: Mapped[str] = mapped_column(unique=True)
@@ -22,4 +26,6 @@ class Upload(Model):
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
     # Set for chat photos only.
     order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"))
+    # When the clean-up job next looks for a reference to `url`. Null once it has found one.
+    usage_check_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]

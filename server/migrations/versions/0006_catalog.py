@@ -24,6 +24,8 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("category_id", sa.Uuid(), nullable=True),
+        sa.Column("category_sort_order", sa.Integer(), server_default="2147483647", nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("search_key", sa.Text(), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
@@ -48,15 +50,35 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_products_store_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+        sa.UniqueConstraint("request_id", "store_id", name=op.f("uq_products_request_id_store_id")),
     )
     op.create_index(op.f("ix_products_category_id"), "products", ["category_id"])
     op.create_index(
-        op.f("ix_products_store_id_category_id_search_key_id"),
+        op.f("ix_products_store_id_category_sort_order_search_key_id"),
         "products",
-        ["store_id", "category_id", "search_key", "id"],
+        ["store_id", "category_sort_order", "search_key", "id"],
+    )
+    op.create_table(
+        "stock_adjustments",
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_stock_adjustments_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_stock_adjustments_user_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "product_id", "user_id", "request_id", name=op.f("pk_stock_adjustments")
+        ),
     )
 
 
 def downgrade() -> None:
+    op.drop_table("stock_adjustments")
     op.drop_table("products")
     op.drop_table("categories")
