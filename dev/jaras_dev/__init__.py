@@ -1,0 +1,1 @@
+"""Development tooling for the Jaras server. It is never shipped."""
