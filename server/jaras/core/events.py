@@ -16,6 +16,8 @@ from jaras.core.schemas import Schema
 
 EVENT_CHANNEL = "jaras_events"
 
+OrderFrameType = Literal["order.new", "order.updated"]
+
 _NOTIFY = text("SELECT pg_notify(:channel, unnest(CAST(:payloads AS text[])))")
 
 
@@ -46,7 +48,17 @@ class AccessChangedEvent(BaseModel):
     user_id: UUID
 
 
-Event = FrameEvent | AccessChangedEvent
+class OrderChangedEvent(BaseModel):
+    """An order was placed or changed. It can exceed the payload limit, so workers load it."""
+
+    kind: Literal["order_changed"] = "order_changed"
+    frame_type: OrderFrameType
+    order_id: UUID
+    store_id: UUID
+    customer_id: UUID
+
+
+Event = FrameEvent | AccessChangedEvent | OrderChangedEvent
 EVENT_ADAPTER: TypeAdapter[Event] = TypeAdapter(Annotated[Event, Field(discriminator="kind")])
 
 

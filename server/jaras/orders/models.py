@@ -4,11 +4,16 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Row, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from jaras.core.models import CreationTime, Model, PrimaryKey
+
+# The columns of an order, selected without the cost of an ORM entity.
+OrderRow = Row[*tuple[Any, ...]]
+
+_IS_CLOSED = text("closed_at IS NOT NULL")
 
 
 class Fulfilment(StrEnum):
@@ -45,6 +50,20 @@ class OrderStage(StrEnum):
     CANCELLED = "cancelled"
 
 
+def get_stage(status: OrderStatus, delivery_status: DeliveryStatus) -> OrderStage:
+    if delivery_status is DeliveryStatus.NONE or status is OrderStatus.CANCELLED:
+        return OrderStage(status)
+    return OrderStage(delivery_status)
+
+
+class OrderActor(StrEnum):
+    """The originator of a change. `system` is the automatic rejection."""
+
+    STAFF = "staff"
+    CUSTOMER = "customer"
+    SYSTEM = "system"
+
+
 class OrderEventType(StrEnum):
     TRANSITION = "transition"
     PREP_TIME_CHANGED = "prep_time_changed"
@@ -65,10 +84,10 @@ class Order(Model):
         UniqueConstraint("customer_id", "request_id"),
         CheckConstraint("total = subtotal - discount + delivery_fee", "total"),
         Index(None, "store_id", "status", postgresql_where=text("closed_at IS NULL")),
-        Index(None, "store_id", "closed_at", "id", postgresql_where=text("closed_at IS NOT NULL")),
+        Index(None, "store_id", "closed_at", "id", postgresql_where=_IS_CLOSED),
+        Index(None, "store_id", "status", "closed_at", "id", postgresql_where=_IS_CLOSED),
         Index(None, "store_id", "accepted_at", postgresql_where=text("ready_at IS NOT NULL")),
         Index(None, "remind_at", postgresql_where=text("remind_at IS NOT NULL")),
-        Index(None, "auto_reject_at", postgresql_where=text("auto_reject_at IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]
@@ -110,11 +129,14 @@ class Order(Model):
     # The last time the order was marked ready; null again after that is undone.
     ready_at: Mapped[datetime | None]
     closed_at: Mapped[datetime | None]
-    # Deadlines of a new order; both are null once it is answered.
+    # The time of the next repeat alert. Set exactly while the order is new.
     remind_at: Mapped[datetime | None]
-    auto_reject_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
     updated_at: Mapped[CreationTime]
+
+    @property
+    def stage(self) -> OrderStage:
+        return get_stage(self.status, self.delivery_status)
 
 
 class OrderItem(Model):

@@ -4,7 +4,10 @@ from jaras.auth.principals import Principal
 from jaras.auth.sessions import authenticate_token
 from jaras.core.context import ServerContext
 from jaras.core.errors import UnauthenticatedError
-from jaras.core.events import AccessChangedEvent, Audience, Event, FrameEvent
+from jaras.core.events import AccessChangedEvent, Audience, Event, FrameEvent, OrderChangedEvent
+from jaras.core.permissions import Permission
+from jaras.orders.frames import CustomerOrderFrame, create_staff_frame
+from jaras.orders.reading import build_customer_order, build_order_detail, load_order_row
 from jaras.realtime.connection import CloseCode, Connection
 from jaras.realtime.hub import Hub
 from jaras.realtime.schemas import MembershipChange, MembershipUpdatedFrame
@@ -17,6 +20,26 @@ async def dispatch_event(context: ServerContext, hub: Hub, event: Event) -> None
         case AccessChangedEvent():
             for connection in hub.find_connections(Audience(user_id=event.user_id)):
                 await reauthorize_connection(context, hub, connection)
+        case OrderChangedEvent():
+            await _broadcast_order(context, hub, event)
+
+
+async def _broadcast_order(context: ServerContext, hub: Hub, event: OrderChangedEvent) -> None:
+    """Load the order once, and serialize it once for each audience that is connected here."""
+    staff = Audience(store_id=event.store_id, permission=Permission.ORDERS)
+    customer = Audience(customer_id=event.customer_id)
+    if not hub.find_connections(staff) and not hub.find_connections(customer):
+        return
+    async with context.database.open_transaction() as session:
+        row = await load_order_row(session, event.order_id)
+        if hub.find_connections(staff):
+            frame = create_staff_frame(event, await build_order_detail(session, row))
+            hub.broadcast_frame(staff, frame.model_dump_json())
+        if hub.find_connections(customer):
+            customer_frame = CustomerOrderFrame(
+                type=event.frame_type, data=build_customer_order(row)
+            )
+            hub.broadcast_frame(customer, customer_frame.model_dump_json())
 
 
 async def load_principal(context: ServerContext, token: str) -> Principal:

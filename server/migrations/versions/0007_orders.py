@@ -53,7 +53,6 @@ def upgrade() -> None:
         sa.Column("ready_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("auto_reject_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
@@ -70,10 +69,10 @@ def upgrade() -> None:
         sa.UniqueConstraint("store_id", "number", name=op.f("uq_orders_store_id_number")),
     )
     op.create_index(
-        op.f("ix_orders_auto_reject_at"),
+        op.f("ix_orders_store_id_status_closed_at_id"),
         "orders",
-        ["auto_reject_at"],
-        postgresql_where=sa.text("auto_reject_at IS NOT NULL"),
+        ["store_id", "status", "closed_at", "id"],
+        postgresql_where=sa.text("closed_at IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_orders_remind_at"),

@@ -1,0 +1,193 @@
+"""Order placement.
+
+The counter lock serializes the placements of one store, so every check that needs no product
+lock runs before it is taken.
+"""
+
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import bindparam, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from jaras.catalog.availability import is_product_available
+from jaras.catalog.pricing import calculate_discounted_price
+from jaras.core.clock import get_current_time, get_local_date
+from jaras.core.errors import InvalidInputError, NotFoundError
+from jaras.core.money import ZERO
+from jaras.core.text import create_search_key
+from jaras.customers.models import Customer
+from jaras.hours.schedules import load_availability
+from jaras.notifications.alerts import notify_new_order
+from jaras.orders.deadlines import REMINDER_INTERVAL
+from jaras.orders.errors import (
+    BelowMinimumOrderError,
+    FulfilmentUnavailableError,
+    ProductUnavailableError,
+    StoreClosedError,
+    UnavailableProduct,
+    UndeliverableError,
+)
+from jaras.orders.events import publish_order
+from jaras.orders.models import Fulfilment, Order, OrderCounter, OrderItem
+from jaras.orders.requests import OrderCreate, OrderItemCreate
+from jaras.orders.stock import ProductsById, lock_products, publish_stock_change, reserve_stock
+from jaras.orders.totals import update_totals
+from jaras.stores.models import Store
+from jaras.zones.matching import find_delivery_zone
+from jaras.zones.models import DeliveryZone
+
+_LOCK_REQUEST = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
+_SELECT_PLACED_ORDER_ID = select(Order.id).where(
+    Order.customer_id == bindparam("customer_id"), Order.request_id == bindparam("request_id")
+)
+_SELECT_STORE_AND_CUSTOMER = (
+    select(Store, Customer)
+    .join(Customer, Customer.id == bindparam("customer_id"))
+    .where(Store.id == bindparam("store_id"), Store.archived_at.is_(None))
+)
+_INCREMENT_COUNTER = (
+    update(OrderCounter)
+    .where(OrderCounter.store_id == bindparam("counter_store_id"))
+    .values(last_number=OrderCounter.last_number + 1)
+    .returning(OrderCounter.last_number)
+    .execution_options(dml_strategy="core_only")
+)
+_SELECT_ARCHIVED_AT = select(Store.archived_at).where(Store.id == bindparam("store_id"))
+
+
+async def submit_order(
+    session: AsyncSession, customer_id: UUID, store_id: UUID, request: OrderCreate
+) -> UUID:
+    """Place the order and return its id. A repeated `request_id` returns the first order's id."""
+    if placed_order_id := await _find_placed_order(session, customer_id, request.request_id):
+        return placed_order_id
+    store, customer = await _load_store_and_customer(session, store_id, customer_id)
+    await _require_open_store(session, store, request.fulfilment)
+    zone = await _resolve_zone(session, store, request)
+    order = _create_order(store, customer, zone, request)
+
+    order.number = await _allocate_number(session, store.id)
+    order.created_at = order.updated_at = get_current_time()
+    order.remind_at = order.created_at + REMINDER_INTERVAL
+    products = await lock_products(session, store.id, (line.product_id for line in request.items))
+    _require_available_products(request.items, products, order.created_at)
+    items = _create_items(order, request.items, products, store.timezone)
+    reserve_stock(items, products)
+    update_totals(order, items)
+    min_order = max(zone.min_order, store.self_delivery_min_order) if zone else ZERO
+    if order.subtotal - order.discount < min_order:
+        raise BelowMinimumOrderError(min_order)
+
+    session.add(order)
+    await session.flush()
+    session.add_all(items)
+    publish_order(session, order, "order.new")
+    publish_stock_change(session, store.id, products)
+    await notify_new_order(session, order)
+    return order.id
+
+
+async def _find_placed_order(
+    session: AsyncSession, customer_id: UUID, request_id: UUID
+) -> UUID | None:
+    """Wait for any concurrent request with `request_id`, then return the order that it placed."""
+    await session.execute(_LOCK_REQUEST, {"key": f"order:{customer_id}:{request_id}"})
+    parameters = {"customer_id": customer_id, "request_id": request_id}
+    return (await session.scalars(_SELECT_PLACED_ORDER_ID, parameters)).first()
+
+
+async def _load_store_and_customer(
+    session: AsyncSession, store_id: UUID, customer_id: UUID
+) -> tuple[Store, Customer]:
+    parameters = {"store_id": store_id, "customer_id": customer_id}
+    row = (await session.execute(_SELECT_STORE_AND_CUSTOMER, parameters)).first()
+    if row is None:
+        raise NotFoundError
+    return row.Store, row.Customer
+
+
+async def _require_open_store(session: AsyncSession, store: Store, fulfilment: Fulfilment) -> None:
+    if not (await load_availability(session, store, get_current_time())).is_open:
+        raise StoreClosedError("The store is closed")
+    is_pickup = fulfilment is Fulfilment.PICKUP
+    if not (store.pickup_enabled if is_pickup else store.self_delivery_enabled):
+        raise FulfilmentUnavailableError(f"The store has disabled the fulfilment {fulfilment}")
+
+
+async def _resolve_zone(
+    session: AsyncSession, store: Store, request: OrderCreate
+) -> DeliveryZone | None:
+    if request.fulfilment is Fulfilment.PICKUP:
+        return None
+    if request.lat is None or request.lng is None:
+        raise InvalidInputError(dict.fromkeys(("lat", "lng"), "is required for delivery"))
+    zone = await find_delivery_zone(session, store.id, request.lat, request.lng)
+    if zone is None:
+        raise UndeliverableError("lat and lng are outside all delivery zones")
+    return zone
+
+
+async def _allocate_number(session: AsyncSession, store_id: UUID) -> int:
+    """Lock the store's counter until the transaction ends, and return the next order number."""
+    number = (await session.scalars(_INCREMENT_COUNTER, {"counter_store_id": store_id})).one()
+    # The store may have been archived while this transaction waited for the lock.
+    if await session.scalar(_SELECT_ARCHIVED_AT, {"store_id": store_id}):
+        raise NotFoundError
+    return number
+
+
+def _require_available_products(
+    lines: list[OrderItemCreate], products: ProductsById, now: datetime
+) -> None:
+    unavailable_products = [
+        UnavailableProduct(product_id=product_id, name=product.name if product else None)
+        for product_id in dict.fromkeys(line.product_id for line in lines)
+        if not (product := products.get(product_id)) or not is_product_available(product, now)
+    ]
+    if unavailable_products:
+        raise ProductUnavailableError(unavailable_products)
+
+
+def _create_order(
+    store: Store, customer: Customer, zone: DeliveryZone | None, request: OrderCreate
+) -> Order:
+    return Order(
+        id=uuid4(),
+        store_id=store.id,
+        request_id=request.request_id,
+        customer_id=customer.id,
+        customer_name=customer.first_name,
+        customer_search_key=create_search_key(customer.first_name),
+        customer_phone_masked=customer.phone_masked,
+        fulfilment=request.fulfilment,
+        address_text=request.address_text,
+        lat=request.lat,
+        lng=request.lng,
+        zone_id=zone.id if zone else None,
+        zone_name=zone.name if zone else None,
+        delivery_fee=zone.fee if zone else ZERO,
+        notes=request.notes or "",
+    )
+
+
+def _create_items(
+    order: Order, lines: list[OrderItemCreate], products: ProductsById, timezone: str
+) -> list[OrderItem]:
+    local_date = get_local_date(order.created_at, timezone)
+    items = []
+    for line_index, line in enumerate(lines):
+        product = products[line.product_id]
+        items.append(
+            OrderItem(
+                order_id=order.id,
+                line_index=line_index,
+                product_id=product.id,
+                name_snapshot=product.name,
+                unit_price=product.price,
+                unit_discount=product.price - calculate_discounted_price(product, local_date),
+                qty=line.qty,
+                note=line.note or "",
+            )
+        )
+    return items
