@@ -1,8 +1,9 @@
 """The application factory: `uvicorn jaras.main:create_app --factory`."""
 
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 
+import httpx
 import structlog
 from fastapi import FastAPI
 
@@ -17,6 +18,7 @@ from jaras.core.settings import Settings, load_settings
 from jaras.core.smtp import SmtpMailSender
 from jaras.finance.jobs import FINANCE_JOBS
 from jaras.media.jobs import MEDIA_JOBS
+from jaras.notifications.gorush import GorushPushSender
 from jaras.notifications.jobs import NOTIFICATIONS_JOBS
 from jaras.orders.jobs import ORDERS_JOBS
 from jaras.realtime.hub import Hub
@@ -45,13 +47,23 @@ def create_app(
     configure_logging()
     app = create_api(run_background_services)
     app.state.hub = Hub()
+    app.state.exit_stack = AsyncExitStack()
     app.state.context = ServerContext(
         settings=settings,
         database=Database(settings.database_url, settings.database_pool_size),
-        push_sender=push_sender,
+        push_sender=push_sender or create_push_sender(settings, app.state.exit_stack),
         mail_sender=mail_sender or create_mail_sender(settings),
     )
     return app
+
+
+def create_push_sender(settings: Settings, exit_stack: AsyncExitStack) -> PushSender | None:
+    if settings.push_gateway_url is None:
+        logger.warning("feature_disabled", feature="push", missing_setting="PUSH_GATEWAY_URL")
+        return None
+    client = httpx.AsyncClient(base_url=str(settings.push_gateway_url))
+    exit_stack.push_async_callback(client.aclose)
+    return GorushPushSender(client, settings.push_ios_topic)
 
 
 def create_mail_sender(settings: Settings) -> MailSender | None:
@@ -65,7 +77,7 @@ def create_mail_sender(settings: Settings) -> MailSender | None:
 async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     context: ServerContext = app.state.context
     scheduler = create_scheduler(context, JOBS if context.settings.scheduler_enabled else [])
-    async with run_listener(context, app.state.hub):
+    async with app.state.exit_stack, run_listener(context, app.state.hub):
         scheduler.start()
         yield
         scheduler.shutdown()

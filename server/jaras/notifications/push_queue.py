@@ -15,6 +15,8 @@ from jaras.notifications.models import PushDelivery
 
 # Doubles with each attempt. It exceeds the timeout, so no worker claims a push that is in flight.
 FIRST_RETRY_DELAY = timedelta(seconds=PUSH_TIMEOUT_SECONDS + 5)
+# The last attempt is about 8 minutes after the first, before an order's reminder is due.
+MAX_ATTEMPT_COUNT = 6
 
 CURRENT_TIME = bindparam("now", callable_=get_current_time, type_=DateTime(timezone=True))
 

@@ -34,7 +34,7 @@ def render_notification(row: NotificationRow, language: Language) -> Notificatio
     )
 
 
-def isolate_direction(text: str) -> str:
+def _isolate_direction(text: str) -> str:
     """Wrap `text` in a bidirectional isolate, so that it cannot reorder the text around it."""
     return f"\N{FIRST STRONG ISOLATE}{text}\N{POP DIRECTIONAL ISOLATE}"
 
@@ -54,13 +54,13 @@ def _format_fields(row: NotificationRow, translation: Translation) -> dict[str, 
         case AlertKind.MESSAGE:
             return {
                 "messages": _format_count(row.occurrence_count, translation.messages, translation),
-                "customer": isolate_direction(parameters["customer_name"]),
+                "customer": _isolate_direction(parameters["customer_name"]),
                 "text": parameters["text"] or translation.photo_message,
             }
         case AlertKind.REVIEW:
             return {
                 "stars": _format_count(parameters["rating"], translation.stars, translation),
-                "customer": isolate_direction(parameters["customer_name"]),
+                "customer": _isolate_direction(parameters["customer_name"]),
                 "comment": parameters["comment"] or translation.empty_comment,
             }
         case AlertKind.PAYOUT:
