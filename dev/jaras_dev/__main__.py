@@ -15,6 +15,7 @@ from jaras_dev.server import (
     run_dev_server,
     run_scratch_server,
 )
+from jaras_dev.simulator.commands import customer_cli
 
 LOOPBACK_HOST = "127.0.0.1"
 START_INSTRUCTIONS = f"""
@@ -30,6 +31,7 @@ Open the app
 Port = Annotated[int, typer.Option(min=1, max=65535)]
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.add_typer(customer_cli, name="customer")
 
 
 @cli.command("prepare")
