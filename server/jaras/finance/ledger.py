@@ -1,13 +1,20 @@
 """Writes to the ledger, which is append-only."""
 
 from decimal import Decimal
+from uuid import UUID
 
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.core.clock import get_current_time
+from jaras.core.errors import ConflictError, NotFoundError
 from jaras.core.money import round_money
 from jaras.finance.models import LedgerEntry, LedgerEntryType
+from jaras.finance.schemas import LedgerEntryCreate
+from jaras.notifications.alerts import notify_payout
 from jaras.orders.models import Order
+from jaras.stores.models import Store
 
 
 def record_order_sale(session: AsyncSession, order: Order, commission_percent: Decimal) -> None:
@@ -24,3 +31,37 @@ def record_order_sale(session: AsyncSession, order: Order, commission_percent: D
         )
         for entry_type, amount in amounts.items()
     )
+
+
+async def record_marketplace_entry(
+    session: AsyncSession, store_id: UUID, details: LedgerEntryCreate
+) -> LedgerEntry:
+    """Insert a payout or an adjustment, or return the entry that has `details.request_id`."""
+    currency = await session.scalar(select(Store.currency).where(Store.id == store_id))
+    if currency is None:
+        raise NotFoundError
+    entry = await session.scalar(
+        insert(LedgerEntry)
+        .values(store_id=store_id, **details.model_dump(by_alias=False))
+        .on_conflict_do_nothing(index_elements=[LedgerEntry.store_id, LedgerEntry.request_id])
+        .returning(LedgerEntry)
+    )
+    if entry is None:
+        return await _load_recorded_entry(session, store_id, details)
+    if entry.type is LedgerEntryType.PAYOUT:
+        await notify_payout(session, entry, currency)
+    return entry
+
+
+async def _load_recorded_entry(
+    session: AsyncSession, store_id: UUID, details: LedgerEntryCreate
+) -> LedgerEntry:
+    entries = await session.scalars(
+        select(LedgerEntry).filter_by(store_id=store_id, request_id=details.request_id)
+    )
+    entry = entries.one()
+    if (entry.type, entry.amount) != (details.type, details.amount):
+        raise ConflictError(
+            f"requestId was already used with type={entry.type} and amount={entry.amount}"
+        )
+    return entry

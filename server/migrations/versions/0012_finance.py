@@ -30,24 +30,49 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_ledger_entries_store_id_at_id"),
+        op.f("ix_ledger_entries_store_id_at_type_id"),
         "ledger_entries",
-        ["store_id", "at", "id"],
-        postgresql_include=["type", "amount"],
+        ["store_id", "at", "type", "id"],
+        postgresql_include=["amount"],
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_store_id_at"),
+        "ledger_entries",
+        ["store_id", "at"],
+        postgresql_where=sa.text("type = 'payout'"),
     )
     op.create_table(
         "invoices",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("store_name", sa.Text(), nullable=False),
+        sa.Column("store_address", sa.Text(), nullable=False),
+        sa.Column("store_phone", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
         sa.Column("period_start", sa.Date(), nullable=False),
         sa.Column("period_end", sa.Date(), nullable=False),
+        sa.Column("cutoff_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("sales", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("delivery_fees", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("total", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("render_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("render_attempt_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_invoices_store_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
         sa.UniqueConstraint(
             "store_id", "period_start", name=op.f("uq_invoices_store_id_period_start")
         ),
+        sa.UniqueConstraint("sequence_number", name=op.f("uq_invoices_sequence_number")),
+    )
+    op.create_index(
+        op.f("ix_invoices_render_at"),
+        "invoices",
+        ["render_at"],
+        postgresql_where=sa.text("render_at IS NOT NULL"),
     )
 
 
