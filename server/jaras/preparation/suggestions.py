@@ -31,7 +31,7 @@ ACTUAL_MINUTES = func.date_part("epoch", Order.ready_at - Order.accepted_at, typ
 
 def _select_history(size: OrderSize) -> Select[str, int, float]:
     samples = (
-        # The load and busy minutes of the present are added later, so those of the past go.
+        # Subtracted so that load and busy minutes do not count twice in the suggestion.
         select((ACTUAL_MINUTES - Order.load_minutes - Order.busy_minutes).label("minutes"))
         .where(
             Order.store_id == bindparam("store_id"),

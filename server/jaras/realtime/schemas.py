@@ -1,9 +1,10 @@
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import TypeAdapter
+from pydantic import Field, TypeAdapter
 
+from jaras.chat.schemas import MessageCreate
 from jaras.core.errors import ErrorBody
 from jaras.core.events import Frame
 from jaras.core.schemas import Schema
@@ -11,6 +12,17 @@ from jaras.core.schemas import Schema
 
 class PingFrame(Schema):
     type: Literal["ping"]
+
+
+class OutgoingMessage(MessageCreate):
+    order_id: UUID
+
+
+class MessageSendFrame(Schema):
+    """Answered by a `message.new` or an `error` frame with the same `clientId`."""
+
+    type: Literal["message.send"]
+    data: OutgoingMessage
 
 
 class ServerTime(Schema):
@@ -22,9 +34,16 @@ class PongFrame(Frame):
     data: ServerTime
 
 
+class FrameErrorBody(ErrorBody):
+    """`orderId` and `clientId` identify a refused `message.send`; otherwise they are null."""
+
+    order_id: UUID | None = None
+    client_id: UUID | None = None
+
+
 class ErrorFrame(Frame):
     type: Literal["error"] = "error"
-    data: ErrorBody
+    data: FrameErrorBody
 
 
 class MembershipChange(Schema):
@@ -38,5 +57,5 @@ class MembershipUpdatedFrame(Frame):
     data: MembershipChange
 
 
-ClientFrame = PingFrame
+ClientFrame = Annotated[PingFrame | MessageSendFrame, Field(discriminator="type")]
 CLIENT_FRAME_ADAPTER: TypeAdapter[ClientFrame] = TypeAdapter(ClientFrame)

@@ -28,7 +28,30 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_reviews_store_id_created_at_id"), "reviews", ["store_id", "created_at", "id"]
     )
+    op.create_index(
+        op.f("ix_reviews_store_id_rating_created_at_id"),
+        "reviews",
+        ["store_id", "rating", "created_at", "id"],
+    )
+    op.create_index(
+        "ix_reviews_awaiting_reply",
+        "reviews",
+        ["store_id", "created_at", "id"],
+        postgresql_where=sa.text("reply IS NULL"),
+    )
+    op.create_table(
+        "rating_counters",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("rating", sa.Integer(), nullable=False),
+        sa.Column("review_count", sa.Integer(), nullable=False),
+        sa.Column("replied_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_rating_counters_store_id")
+        ),
+        sa.PrimaryKeyConstraint("store_id", "rating", name=op.f("pk_rating_counters")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("rating_counters")
     op.drop_table("reviews")

@@ -1,0 +1,5 @@
+from jaras.core.errors import ConflictError
+
+
+class ChatClosedError(ConflictError):
+    code = "chat_closed"
