@@ -2,12 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from jaras.auth.models import User
+from jaras.auth.errors import AccountOwnsStoresError
+from jaras.auth.models import PasswordResetCode, User
 from jaras.auth.schemas import Account
+from jaras.auth.sessions import revoke_user_sessions
+from jaras.notifications.models import Notification
 from jaras.stores.models import Store
+from jaras.team.memberships import delete_staff_memberships
 from jaras.team.models import Membership
 
 
@@ -26,3 +30,20 @@ async def load_account(session: AsyncSession, user_id: UUID) -> Account:
         .order_by(Membership.created_at)
     )
     return Account.model_validate({"user": user, "memberships": memberships.all()})
+
+
+async def anonymize_account(session: AsyncSession, user: User) -> None:
+    """Erase the identity and access of `user`. The row stays, because orders reference it."""
+    # Deleting first waits for a concurrent ownership transfer, which the check below then sees.
+    await delete_staff_memberships(session, Membership.user_id == user.id)
+    if owner_memberships := (await load_account(session, user.id)).memberships:
+        stores = [{"id": item.store_id, "name": item.store_name} for item in owner_memberships]
+        raise AccountOwnsStoresError(
+            "Transfer or archive each owned store before deleting the account", {"stores": stores}
+        )
+    await revoke_user_sessions(session, user.id)
+    await session.execute(delete(PasswordResetCode).where(PasswordResetCode.user_id == user.id))
+    await session.execute(delete(Notification).where(Notification.user_id == user.id))
+    user.email = None
+    user.password_hash = None
+    user.display_name = ""

@@ -12,7 +12,7 @@ class User(Model):
     __tablename__ = "users"
 
     id: Mapped[PrimaryKey]
-    # `email` and `password_hash` are null once the account is deleted.
+    # `email` and `password_hash` are null, and `display_name` empty, once the account is deleted.
     email: Mapped[str | None] = mapped_column(unique=True)
     password_hash: Mapped[str | None]
     display_name: Mapped[str]

@@ -51,6 +51,15 @@ async def revoke_session(session: AsyncSession, user: UserPrincipal) -> None:
     publish_event(session, AccessChangedEvent(user_id=user.id))
 
 
+async def revoke_user_sessions(
+    session: AsyncSession, user_id: UUID, kept_session_id: UUID | None = None
+) -> None:
+    await session.execute(
+        delete(UserSession).where(UserSession.user_id == user_id, UserSession.id != kept_session_id)
+    )
+    publish_event(session, AccessChangedEvent(user_id=user_id))
+
+
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:
     subject = decode_token(settings, token)
     if subject.kind == "customer":

@@ -33,5 +33,7 @@ class Invite(Model):
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"), index=True)
     permissions: Mapped[Permissions]
     created_at: Mapped[CreationTime]
+    # The address to which the code was last e-mailed. Any account can redeem the code.
+    email: Mapped[str | None]
     expires_at: Mapped[datetime]
     used_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
