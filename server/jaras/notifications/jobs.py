@@ -49,10 +49,10 @@ async def _send_batch(
 
 
 async def prune_notifications(context: ServerContext) -> None:
+    """Scan the table for expired alerts. An index on `created_at` would misplan the list query."""
     expired_ids = (
         select(Notification.id)
         .where(Notification.created_at < get_current_time() - RETENTION_PERIOD)
-        .order_by(Notification.created_at)
         .limit(PRUNE_BATCH_SIZE)
         .with_for_update(skip_locked=True)
     )
@@ -67,5 +67,5 @@ async def prune_notifications(context: ServerContext) -> None:
 
 NOTIFICATIONS_JOBS = [
     Job(send_queued_pushes, interval_seconds=1),
-    Job(prune_notifications, interval_seconds=3600),
+    Job(prune_notifications, interval_seconds=24 * 3600),
 ]

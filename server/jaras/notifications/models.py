@@ -17,7 +17,6 @@ class Notification(Model):
         UniqueConstraint("ref_id", "kind", "user_id"),
         Index(None, "user_id", "store_id", "created_at", "id"),
         Index(None, "user_id", "store_id", postgresql_where=text("read_at IS NULL")),
-        Index(None, "created_at"),
     )
 
     id: Mapped[PrimaryKey]

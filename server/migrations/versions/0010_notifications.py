@@ -29,7 +29,6 @@ def upgrade() -> None:
             "ref_id", "kind", "user_id", name=op.f("uq_notifications_ref_id_kind_user_id")
         ),
     )
-    op.create_index(op.f("ix_notifications_created_at"), "notifications", ["created_at"])
     op.create_index(
         op.f("ix_notifications_user_id_store_id"),
         "notifications",
