@@ -23,8 +23,8 @@ MIN_ORDERS_PER_HOUR = 3
 MetricsRow = Row[*tuple[Any, ...]]
 
 
-def _select_metrics(member: Member, first_day: date) -> Select[*tuple[Any, ...]]:
-    """Select the `PrepMetrics` of the orders accepted since the start of `first_day`."""
+def _select_metrics(member: Member, first_day: date, last_day: date) -> Select[*tuple[Any, ...]]:
+    """Select the `PrepMetrics` of the orders accepted from `first_day` through `last_day`."""
     promised_seconds = func.date_part("epoch", Order.promised_ready_by - Order.accepted_at)
     return select(
         func.count().label("order_count"),
@@ -34,6 +34,8 @@ def _select_metrics(member: Member, first_day: date) -> Select[*tuple[Any, ...]]
     ).where(
         Order.store_id == member.store_id,
         Order.accepted_at >= get_day_start(first_day, member.store_timezone),
+        # Without an upper bound, a generic plan scans the whole table.
+        Order.accepted_at < get_day_start(last_day + timedelta(days=1), member.store_timezone),
         Order.ready_at.is_not(None),
     )
 
@@ -45,7 +47,7 @@ async def load_prep_stats(session: AsyncSession, member: Member) -> PrepStats:
     local_date = cast(local_time, Date)
     local_hour = func.date_part("hour", local_time)
     statement = (
-        _select_metrics(member, days[0])
+        _select_metrics(member, days[0], today)
         .add_columns(local_date.label("date"), local_hour.label("hour"))
         # One row per date, one per hour, and one for all orders that has neither.
         .group_by(func.grouping_sets(local_date, local_hour, tuple_()))
@@ -69,7 +71,7 @@ def _find_slowest_hours(rows: Sequence[MetricsRow]) -> list[MetricsRow]:
 
 async def load_today_summary(session: AsyncSession, member: Member) -> TodaySummary:
     today = get_local_date(get_current_time(), member.store_timezone)
-    metrics = (await session.execute(_select_metrics(member, today))).one()
+    metrics = (await session.execute(_select_metrics(member, today, today))).one()
     count_orders = select(func.count()).where(Order.store_id == member.store_id)
     totals = await session.execute(
         count_orders.add_columns(
