@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import bindparam, desc, null, select, union_all
+from sqlalchemy import Executable, bindparam, desc, null, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.core.clock import get_local_date
@@ -18,7 +18,7 @@ from jaras.hours.openings import Schedule, SpecialRange
 from jaras.stores.models import Store
 
 # The 7 weekdays in order, then the special hours (null weekday), newest first.
-_SELECT_SCHEDULE = union_all(
+_SELECT_SCHEDULE: Executable = union_all(
     select(
         null().label("weekday"),
         SpecialHours.intervals,

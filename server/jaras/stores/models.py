@@ -43,6 +43,8 @@ class Store(Model):
     busy_extra_minutes: Mapped[int] = mapped_column(default=15)
     # Null while automatic rejection is off.
     auto_reject_minutes: Mapped[int | None]
+    # Null while the store has the default weekly hours that it was created with.
+    hours_saved_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
     archived_at: Mapped[datetime | None]
 
@@ -50,3 +52,6 @@ class Store(Model):
         if self.status_until is not None and self.status_until <= instant:
             return StoreStatus.OPEN
         return self.status
+
+    def get_effective_status_until(self, instant: datetime) -> datetime | None:
+        return None if self.get_effective_status(instant) is StoreStatus.OPEN else self.status_until
