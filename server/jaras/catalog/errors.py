@@ -17,6 +17,10 @@ class UnknownCategoryError(InvalidInputError):
     code = "unknown_category"
 
 
+class CategoryNameTakenError(ConflictError):
+    code = "category_name_taken"
+
+
 class CategoriesChangedError(ConflictError):
     code = "categories_changed"
 

@@ -1,4 +1,8 @@
-"""Creation, editing and deletion of products."""
+"""Creation, editing and deletion of products.
+
+Each locks the store before the product, which keeps the product limit exact and serializes it with
+the category changes that rewrite `Product.category_sort_order`.
+"""
 
 from uuid import UUID
 
@@ -8,7 +12,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from jaras.catalog.availability import set_product_availability
 from jaras.catalog.errors import UnknownCategoryError
 from jaras.catalog.events import publish_products_changed
-from jaras.catalog.locks import lock_catalog, lock_product
 from jaras.catalog.models import UNCATEGORISED_SORT_ORDER, Category, Product
 from jaras.catalog.pricing import validate_discount
 from jaras.catalog.schemas import ProductCreate, ProductUpdate
@@ -17,6 +20,7 @@ from jaras.core.schemas import apply_changes
 from jaras.core.text import create_search_key
 from jaras.media.models import MediaPurpose
 from jaras.media.references import release_uploads, require_uploads
+from jaras.stores.locking import lock_store
 
 MAX_PRODUCTS = 20_000
 # A ligature folds to as many as 18 characters, and the key must fit an index entry and a cursor.
@@ -26,7 +30,7 @@ MAX_SEARCH_KEY_LENGTH = 240
 async def insert_product(session: AsyncSession, store_id: UUID, fields: ProductCreate) -> Product:
     """Create a product, or return the one that `fields.request_id` already created."""
     validate_discount(fields)
-    await lock_catalog(session, store_id)
+    await lock_store(session, store_id)
     if fields.request_id is not None:
         statement = select(Product).filter_by(store_id=store_id, request_id=fields.request_id)
         if existing_product := await session.scalar(statement):
@@ -46,7 +50,7 @@ async def insert_product(session: AsyncSession, store_id: UUID, fields: ProductC
 
 
 async def edit_product(session: AsyncSession, product: Product, changes: ProductUpdate) -> None:
-    await lock_catalog(session, product.store_id)
+    await lock_store(session, product.store_id)
     await lock_product(session, product)
     if "image_urls" in changes.model_fields_set:
         await require_uploads(session, changes.image_urls, MediaPurpose.PRODUCT, product.store_id)
@@ -64,11 +68,19 @@ async def edit_product(session: AsyncSession, product: Product, changes: Product
 
 
 async def remove_product(session: AsyncSession, product: Product) -> None:
-    await lock_catalog(session, product.store_id)
+    await lock_store(session, product.store_id)
     await lock_product(session, product)
     await release_uploads(session, product.image_urls)
     await session.delete(product)
     publish_products_changed(session, product.store_id, [product.id])
+
+
+async def lock_product(session: AsyncSession, product: Product) -> None:
+    """Lock the row of `product` and reload its attributes. Raise 404 if it has been deleted."""
+    if not await session.get(
+        Product, product.id, populate_existing=True, with_for_update={"key_share": True}
+    ):
+        raise NotFoundError
 
 
 async def save_product(session: AsyncSession, product: Product) -> None:

@@ -128,12 +128,8 @@ class ProductCounts(Schema):
     on_offer: int
 
 
-class CategoryCreate(Schema):
+class CategoryWrite(Schema):
     name: CategoryName
-
-
-class CategoryUpdate(Schema):
-    name: CategoryName = OMITTED
 
 
 class CategoryOrderUpdate(Schema):

@@ -18,3 +18,25 @@ def get_product(owner, product):
 
 def patch_product(owner, product, **changes):
     return owner.patch(f"/products/{product['id']}", **changes)
+
+
+def list_product_names(owner, **query):
+    page = read_json(owner.get(f"{owner.store_path}/products", **query))
+    return [product["name"] for product in page["items"]]
+
+
+def create_category(owner, name):
+    return read_json(owner.post(f"{owner.store_path}/categories", name=name))
+
+
+def reorder_categories(owner, categories):
+    category_ids = [category["id"] for category in categories]
+    return owner.put(f"{owner.store_path}/category-order", categoryIds=category_ids)
+
+
+def adjust_stock(owner, product, delta, **fields):
+    return owner.post(f"/products/{product['id']}/stock-adjustments", delta=delta, **fields)
+
+
+def set_availability(owner, product, **fields):
+    return read_json(owner.put(f"/products/{product['id']}/availability", **fields))
