@@ -15,7 +15,7 @@ from jaras.catalog.events import publish_products_changed
 from jaras.catalog.models import UNCATEGORISED_SORT_ORDER, Category, Product
 from jaras.catalog.pricing import validate_discount
 from jaras.catalog.schemas import ProductCreate, ProductUpdate
-from jaras.core.errors import LimitExceededError
+from jaras.core.errors import LimitExceededError, NotFoundError
 from jaras.core.schemas import apply_changes
 from jaras.core.text import create_search_key
 from jaras.media.models import MediaPurpose

@@ -4,10 +4,12 @@ from fastapi import APIRouter, Form, Request, Response
 from fastapi.responses import FileResponse
 from fastapi.staticfiles import StaticFiles
 
-from jaras.core.context import Context, get_context
+from jaras.auth.dependencies import CurrentPrincipal
+from jaras.core.context import Context, DatabaseSession, get_context
+from jaras.media.access import authorize_chat_photo
 from jaras.media.dependencies import ImageFileName, Uploader
 from jaras.media.schemas import ImageSize, UploadCreate, UploadRead
-from jaras.media.storage import PUBLIC_URL_PREFIX, get_relative_path
+from jaras.media.storage import CHAT_URL_PREFIX, PUBLIC_URL_PREFIX, get_relative_path
 from jaras.media.uploads import save_upload
 
 # The content at a URL never changes.
@@ -38,6 +40,20 @@ async def get_public_image(
     """Serve a product image or a logo to anyone."""
     url = f"{PUBLIC_URL_PREFIX}/{file_name}"
     return await _create_image_response(request, url, size, _PUBLIC_CACHE_HEADERS)
+
+
+@router.get(CHAT_URL_PREFIX + "/{file_name}", response_class=FileResponse)
+async def get_chat_photo(
+    principal: CurrentPrincipal,
+    file_name: ImageFileName,
+    request: Request,
+    session: DatabaseSession,
+    size: ImageSize = ImageSize.FULL,
+) -> Response:
+    """Serve a chat photo to the order's customer and to members with `orders`."""
+    url = f"{CHAT_URL_PREFIX}/{file_name}"
+    await authorize_chat_photo(session, principal, url)
+    return await _create_image_response(request, url, size, _PRIVATE_CACHE_HEADERS)
 
 
 async def _create_image_response(
