@@ -1,8 +1,9 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
+from jaras.auth.pruning import prune_rows
 from jaras.core.clock import get_current_time
 from jaras.core.context import ServerContext
 from jaras.core.scheduler import Job
@@ -12,7 +13,6 @@ from jaras.notifications.push_messages import load_push_messages
 from jaras.notifications.push_queue import claim_deliveries, delete_deliveries
 
 RETENTION_PERIOD = timedelta(days=90)
-PRUNE_BATCH_SIZE = 5000
 
 
 async def send_queued_pushes(context: ServerContext) -> None:
@@ -49,20 +49,9 @@ async def _send_batch(
 
 
 async def prune_notifications(context: ServerContext) -> None:
-    """Scan the table for expired alerts. An index on `created_at` would misplan the list query."""
-    expired_ids = (
-        select(Notification.id)
-        .where(Notification.created_at < get_current_time() - RETENTION_PERIOD)
-        .limit(PRUNE_BATCH_SIZE)
-        .with_for_update(skip_locked=True)
-    )
-    statement = (
-        delete(Notification).where(Notification.id.in_(expired_ids)).returning(Notification.id)
-    )
-    while True:
-        async with context.database.open_transaction() as session:
-            if await session.scalar(statement) is None:
-                return
+    # `created_at` has no index: the planner would choose it for lists and scan all stores' rows.
+    cutoff = get_current_time() - RETENTION_PERIOD
+    await prune_rows(context.database, Notification.id, Notification.created_at, cutoff)
 
 
 NOTIFICATIONS_JOBS = [

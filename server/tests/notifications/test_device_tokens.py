@@ -1,8 +1,10 @@
 import secrets
+from datetime import timedelta
 from functools import partial
 
 import pytest
 
+from jaras.auth.jobs import prune_auth_records
 from tests.support.callers import register_user, sign_in_second_device
 from tests.support.client import read_error, read_json
 from tests.support.concurrency import run_concurrently
@@ -61,6 +63,15 @@ def test_sign_out_deletes_the_token(server, owner):
     register_device(owner)
 
     read_json(owner.post("/auth/logout"))
+
+    assert list_tokens(server) == []
+
+
+def test_token_is_deleted_with_its_expired_session(server, owner, clock):
+    register_device(owner)
+    clock.shift(timedelta(days=31))
+
+    server.run_job(prune_auth_records)
 
     assert list_tokens(server) == []
 

@@ -33,12 +33,3 @@ def drain_push_queue(server):
 
 def count_queued_pushes(server):
     return len(server.execute_sql("SELECT id FROM push_deliveries"))
-
-
-def send_customer_message(customer, order, **fields):
-    path = f"/customer/orders/{order['id']}/messages"
-    return read_json(customer.post(path, clientId=str(uuid4()), **fields))
-
-
-def get_membership_path(member):
-    return f"/memberships/{read_json(member.get('/me'))['memberships'][0]['id']}"
