@@ -70,7 +70,7 @@ async def _fetch_products(
 ) -> dict[str, Any]:
     """Return a page of the products whose name contains every word of `query.search`."""
     for word in set(create_search_key(query.search).split()):
-        statement = statement.where(Product.search_key.contains(word, autoescape=True))
+        statement = statement.where(func.strpos(Product.search_key, word) > 0)
     rows, next_cursor = await fetch_page(session, statement, query, _SORT_KEY)
     now = get_current_time()
     local_date = get_local_date(now, timezone)
