@@ -1,6 +1,7 @@
 """The demo customers, with the addresses and notes of their orders."""
 
 from dataclasses import dataclass
+from random import Random
 from uuid import UUID, uuid5
 
 from jaras_dev.demo import DEMO_STORE_ID
@@ -47,7 +48,7 @@ ADDRESSES = [
     Address("Al Wurud, next to the park, house 31", 24.7195, 46.6702),
 ]
 
-ORDER_NOTES = [
+_ORDER_NOTES = [
     "No sesame, allergy",
     "Extra napkins, please",
     "No cutlery needed",
@@ -56,3 +57,14 @@ ORDER_NOTES = [
     "الصوص على جنب لو سمحتم",
     "بدون حار، الطلب للأطفال",
 ]
+_DELIVERY_PROBABILITY = 0.65
+_NOTES_PROBABILITY = 0.25
+
+
+def choose_address(random: Random) -> Address | None:
+    """Return a delivery address, or None for a pickup order."""
+    return random.choice(ADDRESSES) if random.random() < _DELIVERY_PROBABILITY else None
+
+
+def choose_notes(random: Random) -> str:
+    return random.choice(_ORDER_NOTES) if random.random() < _NOTES_PROBABILITY else ""

@@ -4,9 +4,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.auth.models import User
 from jaras.auth.passwords import hash_password
+from jaras.auth.principals import Member
 from jaras.core.language import Language
 from jaras.core.permissions import Permission, Role
 from jaras.stores.models import Store
+from jaras.team.invites import insert_invite
 from jaras.team.models import Membership
 from jaras_dev.demo import DEMO_PASSWORD, OWNER_EMAIL, STAFF_EMAIL
 
@@ -32,6 +34,11 @@ async def insert_staff(session: AsyncSession, store: Store) -> list[User]:
         )
         users.append(user)
     return users
+
+
+async def insert_open_invite(session: AsyncSession, store: Store) -> None:
+    owner = Member(store.owner_id, store.id, Role.OWNER, frozenset(Permission), store.timezone)
+    await insert_invite(session, owner, _COUNTER_PERMISSIONS)
 
 
 async def _insert_user(session: AsyncSession, email: str, display_name: str) -> User:

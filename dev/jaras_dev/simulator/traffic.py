@@ -1,12 +1,12 @@
 """A stream of orders that pauses while the store has several unanswered ones."""
 
-import random
 import time
 from contextlib import suppress
 from dataclasses import dataclass, field
+from random import Random
 from uuid import UUID
 
-from jaras_dev.customers import ADDRESSES, CUSTOMERS, ORDER_NOTES
+from jaras_dev.customers import CUSTOMERS, choose_address, choose_notes
 from jaras_dev.simulator.client import (
     ApiClient,
     RefusalError,
@@ -18,9 +18,6 @@ from jaras_dev.simulator.orders import choose_random_items, submit_order
 
 MAX_NEW_ORDER_COUNT = 3
 
-_DELIVERY_PROBABILITY = 0.6
-_NOTES_PROBABILITY = 0.3
-
 
 @dataclass
 class TrafficGenerator:
@@ -30,12 +27,13 @@ class TrafficGenerator:
     email: str
     password: str
     _member: ApiClient | None = field(default=None, init=False)
+    _random: Random = field(default_factory=Random, init=False)
 
     def run_until_refused(self, mean_interval_seconds: float) -> None:
         """Place orders until the member loses access. A repeated outcome is printed once."""
         previous_outcome = None
         while True:
-            time.sleep(mean_interval_seconds * random.uniform(0.5, 1.5))
+            time.sleep(mean_interval_seconds * self._random.uniform(0.5, 1.5))
             try:
                 outcome = self.place_next_order()
             except ServerUnavailableError:
@@ -52,10 +50,9 @@ class TrafficGenerator:
         """Place an order unless `MAX_NEW_ORDER_COUNT` are waiting, and describe the outcome."""
         if self._count_new_orders() >= MAX_NEW_ORDER_COUNT:
             return f"Paused until fewer than {MAX_NEW_ORDER_COUNT} orders are waiting"
-        address = random.choice(ADDRESSES) if random.random() < _DELIVERY_PROBABILITY else None
-        notes = random.choice(ORDER_NOTES) if random.random() < _NOTES_PROBABILITY else ""
+        address, notes = choose_address(self._random), choose_notes(self._random)
         try:
-            customer = self.client.sign_in_customer(random.choice(CUSTOMERS))
+            customer = self.client.sign_in_customer(self._random.choice(CUSTOMERS))
             items = choose_random_items(customer, self.store_id)
             order = submit_order(customer, self.store_id, items, address, notes)
         except SimulatorError as error:
