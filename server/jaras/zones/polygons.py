@@ -43,4 +43,8 @@ def validate_polygon(rings: Sequence[Ring]) -> None:
 
 def covers_point(ring: Ring, lat: float, lng: float) -> bool:
     """Return whether the point is inside `ring` or on its boundary."""
+    lngs, lats = zip(*ring, strict=True)
+    # The bounding box rejects most zones without the cost of constructing a Polygon.
+    if not (min(lngs) <= lng <= max(lngs) and min(lats) <= lat <= max(lats)):
+        return False
     return bool(Polygon(ring).dwithin(Point(lng, lat), _BOUNDARY_TOLERANCE_DEGREES))
