@@ -2,12 +2,12 @@
 
 from decimal import Decimal
 
-from sqlalchemy import bindparam, func, literal_column, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.auth.principals import Member
 from jaras.core.clock import get_current_time
-from jaras.finance.models import LedgerEntry
+from jaras.finance.models import LedgerEntry, LedgerEntryType
 from jaras.finance.months import Month
 from jaras.finance.schemas import Balance, LastPayout
 from jaras.stores.models import Store
@@ -21,8 +21,7 @@ _OPENING_BALANCE_AND_CURRENCY = _BALANCE_AND_CURRENCY.where(LedgerEntry.at < bin
 _FIRST_ENTRY_TIME = select(func.min(LedgerEntry.at)).where(_IS_STORE_ENTRY)
 _LAST_PAYOUT = (
     select((-LedgerEntry.amount).label("amount"), LedgerEntry.at)
-    # A generic plan uses the partial index only if the type is a literal.
-    .where(_IS_STORE_ENTRY, LedgerEntry.type == literal_column("'payout'"))
+    .where(_IS_STORE_ENTRY, LedgerEntry.type == LedgerEntryType.PAYOUT)
     .order_by(LedgerEntry.at.desc())
     .limit(1)
 )

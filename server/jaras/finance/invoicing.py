@@ -11,7 +11,6 @@ from jaras.core.clock import get_current_time
 from jaras.core.context import ServerContext
 from jaras.finance.models import Invoice, LedgerEntry, LedgerEntryType
 from jaras.finance.months import Month
-from jaras.finance.statements import ORDER_COUNT, sum_amounts
 from jaras.orders.models import Order
 from jaras.stores.models import Store
 
@@ -22,6 +21,8 @@ _EPOCH = datetime.fromtimestamp(0, UTC)
 # Serializes issuing across workers, which also keeps the sequence numbers free of gaps.
 _LOCK_INVOICING = select(func.pg_advisory_xact_lock(func.hashtext("invoicing")))
 
+_IS_SALE = LedgerEntry.type == LedgerEntryType.SALE
+_IS_COMMISSION = LedgerEntry.type == LedgerEntryType.COMMISSION
 _LAST_INVOICE = (
     select(Invoice.period_start, Invoice.cutoff_at)
     .where(Invoice.store_id == Store.id)
@@ -33,7 +34,7 @@ _FIRST_UNINVOICED_SALE = (
     select(LedgerEntry.at)
     .where(
         LedgerEntry.store_id == Store.id,
-        LedgerEntry.type == LedgerEntryType.SALE,
+        _IS_SALE,
         LedgerEntry.at >= func.coalesce(_LAST_INVOICE.c.cutoff_at, _EPOCH),
     )
     .order_by(LedgerEntry.at)
@@ -97,12 +98,10 @@ async def _insert_invoice(session: AsyncSession, state: _BillingState) -> None:
     store = await session.get_one(Store, state.store_id)
     totals = await session.execute(
         select(
-            ORDER_COUNT,
-            sum_amounts(LedgerEntryType.SALE),
-            sum_amounts(LedgerEntryType.COMMISSION),
-            func.coalesce(
-                func.sum(Order.delivery_fee).filter(LedgerEntry.type == LedgerEntryType.SALE), 0
-            ),
+            func.count().filter(_IS_SALE),
+            func.sum(LedgerEntry.amount).filter(_IS_SALE),
+            func.coalesce(func.sum(LedgerEntry.amount).filter(_IS_COMMISSION), 0),
+            func.coalesce(func.sum(Order.delivery_fee).filter(_IS_SALE), 0),
         )
         .outerjoin_from(LedgerEntry, Order)
         .where(

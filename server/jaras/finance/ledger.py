@@ -40,7 +40,7 @@ async def record_marketplace_entry(
     currency = await session.scalar(select(Store.currency).where(Store.id == store_id))
     if currency is None:
         raise NotFoundError
-    entry = await session.scalar(
+    entry: LedgerEntry | None = await session.scalar(
         insert(LedgerEntry)
         .values(store_id=store_id, **details.model_dump(by_alias=False))
         .on_conflict_do_nothing(index_elements=[LedgerEntry.store_id, LedgerEntry.request_id])

@@ -22,7 +22,7 @@ class LedgerEntry(Model):
         UniqueConstraint("order_id", "type"),
         UniqueConstraint("store_id", "request_id"),
         Index(None, "store_id", "at", "type", "id", postgresql_include=["amount"]),
-        Index(None, "store_id", "at", postgresql_where=text("type = 'payout'")),
+        Index(None, "store_id", "type", "at", postgresql_include=["amount"]),
     )
 
     id: Mapped[PrimaryKey]

@@ -18,6 +18,7 @@ from jaras.finance.balances import load_opening_balance
 from jaras.finance.entries import select_entries
 from jaras.finance.models import LedgerEntry, LedgerEntryType
 from jaras.finance.months import Month
+from jaras.orders.models import Order
 
 # The event loop serves other requests between batches.
 BATCH_SIZE = 1000
@@ -66,25 +67,27 @@ async def create_statement_csv(
     output = StringIO()
     writer = csv.writer(output)
 
-    def write_row(*cells: object) -> None:
+    def write_row_with_balance(*cells: object) -> None:
         writer.writerow([*cells, format_money(balance), currency])
 
     writer.writerow(labels.columns)
-    write_row(month.first_day, None, labels.opening_balance, None, None)
+    write_row_with_balance(month.first_day, None, labels.opening_balance, None, None)
     entries = await session.stream(
-        select_entries(member, month).order_by(LedgerEntry.at, LedgerEntry.type.desc())
+        select_entries(member, month)
+        .with_only_columns(LedgerEntry.at, LedgerEntry.type, Order.number, LedgerEntry.amount)
+        .order_by(LedgerEntry.at, LedgerEntry.type.desc())
     )
     async for batch in entries.partitions(BATCH_SIZE):
-        for entry in batch:
-            balance += entry.amount
-            local_time = entry.at.astimezone(timezone)
-            write_row(
+        for at, entry_type, order_number, amount in batch:
+            balance += amount
+            local_time = at.astimezone(timezone)
+            write_row_with_balance(
                 local_time.date(),
                 local_time.time().isoformat("minutes"),
-                labels.entry_types[entry.type],
-                entry.order_number,
-                format_money(entry.amount),
+                labels.entry_types[entry_type],
+                order_number,
+                format_money(amount),
             )
-    write_row(month.last_day, None, labels.closing_balance, None, None)
+    write_row_with_balance(month.last_day, None, labels.closing_balance, None, None)
     # Excel decodes a file without a byte order mark with the system's legacy code page.
     return output.getvalue().encode("utf-8-sig")

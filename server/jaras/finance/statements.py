@@ -1,8 +1,8 @@
 """A month's totals, day by day."""
 
-from decimal import Decimal
+from typing import Any
 
-from sqlalchemy import ColumnElement, DateTime, bindparam, func, select, true
+from sqlalchemy import DateTime, Select, bindparam, func, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,44 +13,47 @@ from jaras.finance.models import LedgerEntry, LedgerEntryType
 from jaras.finance.months import Month
 from jaras.finance.schemas import Statement
 
-ORDER_COUNT = func.count().filter(LedgerEntry.type == LedgerEntryType.SALE).label("order_count")
-
-
-def sum_amounts(entry_type: LedgerEntryType) -> ColumnElement[Decimal]:
-    return func.coalesce(func.sum(LedgerEntry.amount).filter(LedgerEntry.type == entry_type), 0)
-
-
 _ENTRY_TYPES_BY_FIELD = {
     "sales": LedgerEntryType.SALE,
     "commission": LedgerEntryType.COMMISSION,
     "payouts": LedgerEntryType.PAYOUT,
     "adjustments": LedgerEntryType.ADJUSTMENT,
 }
-# One index range scan per day avoids a time zone conversion per entry.
-_INSTANTS = ARRAY(DateTime(timezone=True))
-_DAYS = (
-    func.unnest(bindparam("starts", type_=_INSTANTS), bindparam("ends", type_=_INSTANTS))
-    .table_valued("starts_at", "ends_at")
-    .render_derived("days")
-)
-_DAY_TOTALS = (
-    select(
-        ORDER_COUNT,
-        *(
-            sum_amounts(entry_type).label(field)
-            for field, entry_type in _ENTRY_TYPES_BY_FIELD.items()
-        ),
+
+
+def _select_daily_totals() -> Select[*tuple[Any, ...]]:
+    """Select one row of totals for each pair of the `starts` and `ends` parameters.
+
+    Each total is one index range scan, which avoids a time zone conversion per entry.
+    """
+    instants = ARRAY(DateTime(timezone=True))
+    days = (
+        func.unnest(bindparam("starts", type_=instants), bindparam("ends", type_=instants))
+        .table_valued("starts_at", "ends_at")
+        .render_derived("days")
     )
-    .where(
-        LedgerEntry.store_id == bindparam("store_id"),
-        LedgerEntry.at >= _DAYS.c.starts_at,
-        LedgerEntry.at < _DAYS.c.ends_at,
-    )
-    .lateral("totals")
-)
-_DAILY_TOTALS = (
-    select(_DAY_TOTALS).join_from(_DAYS, _DAY_TOTALS, true()).order_by(_DAYS.c.starts_at)
-)
+    daily_totals: Select[*tuple[Any, ...]] = select().select_from(days).order_by(days.c.starts_at)
+    for field, entry_type in _ENTRY_TYPES_BY_FIELD.items():
+        total = (
+            select(
+                func.coalesce(func.sum(LedgerEntry.amount), 0).label(field),
+                func.count().label("entry_count"),
+            )
+            .where(
+                LedgerEntry.store_id == bindparam("store_id"),
+                LedgerEntry.type == entry_type,
+                LedgerEntry.at >= days.c.starts_at,
+                LedgerEntry.at < days.c.ends_at,
+            )
+            .lateral()
+        )
+        daily_totals = daily_totals.join(total, true()).add_columns(total.c[field])
+        if entry_type is LedgerEntryType.SALE:
+            daily_totals = daily_totals.add_columns(total.c.entry_count.label("order_count"))
+    return daily_totals
+
+
+_DAILY_TOTALS = _select_daily_totals()
 
 
 async def load_statement(session: AsyncSession, member: Member, month: Month) -> Statement:

@@ -36,10 +36,10 @@ def upgrade() -> None:
         postgresql_include=["amount"],
     )
     op.create_index(
-        op.f("ix_ledger_entries_store_id_at"),
+        op.f("ix_ledger_entries_store_id_type_at"),
         "ledger_entries",
-        ["store_id", "at"],
-        postgresql_where=sa.text("type = 'payout'"),
+        ["store_id", "type", "at"],
+        postgresql_include=["amount"],
     )
     op.create_table(
         "invoices",
