@@ -64,7 +64,7 @@ class Product(Model):
 
 
 class StockAdjustment(Model):
-    """A stock delta that was applied, kept so that a retry with its `request_id` is not."""
+    """The `request_id` of an applied stock delta, so that a retry changes nothing."""
 
     __tablename__ = "stock_adjustments"
 

@@ -4,6 +4,7 @@ import struct
 from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
+from math import ceil
 from typing import BinaryIO
 
 from PIL import ExifTags, Image, ImageCms
@@ -60,7 +61,8 @@ def _decode_image(file: BinaryIO) -> Image.Image:
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise Image.DecompressionBombError
         # A large JPEG decodes directly at a fraction of its size.
-        image.draft(None, (MAX_SIDE_PIXELS, MAX_SIDE_PIXELS))
+        scale = MAX_SIDE_PIXELS / max(image.size)
+        image.draft(None, (ceil(image.width * scale), ceil(image.height * scale)))
         image.load()
     except Image.DecompressionBombError:
         raise ImageResolutionTooHighError(

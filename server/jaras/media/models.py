@@ -26,6 +26,6 @@ class Upload(Model):
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
     # Set for chat photos only.
     order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"))
-    # When the clean-up job next looks for a reference to `url`. Null once it has found one.
+    # When the clean-up job next looks for a reference to `url`. Null if no check is needed.
     usage_check_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]

@@ -134,6 +134,15 @@ def test_large_image_is_scaled_down(owner, source_size, size, expected):
     assert round_trip_image(owner, content, size=size).size == expected
 
 
+def test_large_rotated_multi_picture_photo_is_upright(owner):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    photo = Image.new("RGB", (4032, 3024))
+    content = encode_image(photo, "MPO", exif=exif, save_all=True, append_images=[RED_IMAGE])
+
+    assert round_trip_image(owner, content).size == (1200, 1600)
+
+
 @pytest.mark.parametrize("case", INVALID_CASES)
 def test_other_content_is_refused(server, owner, case):
     assert read_error(post_image(owner, "product", INVALID_CASES[case])) == (422, "invalid_image")
