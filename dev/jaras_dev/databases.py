@@ -103,7 +103,7 @@ def _explain_database_errors(database_url: str) -> Iterator[None]:
         ) from None
     except asyncpg.InsufficientPrivilegeError as error:
         raise SystemExit(
-            f'PostgreSQL at {address} answered "{error.message}". Name a database that "{role}" '
+            f'PostgreSQL at {address} answered "{error}". Name a database that "{role}" '
             f"owns in DATABASE_URL, or let the role create databases:\n"
             f"  sudo -u postgres psql -c 'ALTER ROLE \"{role}\" CREATEDB'"
         ) from None

@@ -3,9 +3,10 @@
 from datetime import timedelta
 from decimal import Decimal
 
-from jaras.catalog.models import Category, Product
+from jaras.catalog.categories import insert_category
+from jaras.catalog.models import Product
 from jaras.catalog.products import insert_product
-from jaras.catalog.schemas import ProductCreate
+from jaras.catalog.schemas import CategoryRead, ProductCreate
 from jaras.media.models import MediaPurpose
 from jaras.stores.models import Store
 from jaras_dev.seed.context import SeedContext
@@ -16,17 +17,17 @@ from jaras_dev.seed.uploads import upload_picture
 async def insert_catalog(seed: SeedContext, store: Store, menu: Menu) -> dict[str, Product]:
     """Insert `menu` and return its products by slug."""
     products = {}
-    for sort_order, (name, items) in enumerate(menu.items()):
-        category = Category(store_id=store.id, name=name, sort_order=sort_order)
-        seed.session.add(category)
-        await seed.session.flush()
+    for name, items in menu.items():
+        category = await insert_category(seed.session, store.id, name)
         for item in items:
             fields = _create_product_fields(seed, category, item)
             products[item.slug] = await insert_product(seed.session, store.id, fields)
     return products
 
 
-def _create_product_fields(seed: SeedContext, category: Category, item: MenuItem) -> ProductCreate:
+def _create_product_fields(
+    seed: SeedContext, category: CategoryRead, item: MenuItem
+) -> ProductCreate:
     fields = ProductCreate(
         name=item.name,
         description=item.description,

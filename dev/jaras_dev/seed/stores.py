@@ -10,7 +10,7 @@ from jaras.stores.schemas import StoreCreate
 from jaras_dev.demo import DEMO_STORE_ID, SECOND_STORE_ID
 from jaras_dev.seed.catalog import insert_catalog
 from jaras_dev.seed.context import TIMEZONE, SeedContext, SeededStore
-from jaras_dev.seed.hours import add_special_hours, save_cafe_hours
+from jaras_dev.seed.hours import CAFE_WEEK, RESTAURANT_WEEK, insert_holidays, save_week
 from jaras_dev.seed.menu import CAFE_MENU, RESTAURANT_MENU
 from jaras_dev.seed.team import insert_staff
 from jaras_dev.seed.uploads import upload_picture
@@ -59,7 +59,8 @@ _CAFE_PROFILE = StoreProfile(
 async def insert_restaurant(seed: SeedContext, owner: User) -> SeededStore:
     store = await insert_store(seed.session, owner.id, _RESTAURANT_PROFILE)
     store.logo_url = upload_picture(seed, "restaurant-logo", MediaPurpose.LOGO, store.id)
-    add_special_hours(seed, store)
+    await save_week(seed, store, RESTAURANT_WEEK)
+    await insert_holidays(seed, store)
     add_zones(seed, store, RESTAURANT_ZONES)
     staff = await insert_staff(seed.session, store)
     return SeededStore(store, [*staff, owner], await insert_catalog(seed, store, RESTAURANT_MENU))
@@ -68,6 +69,6 @@ async def insert_restaurant(seed: SeedContext, owner: User) -> SeededStore:
 async def insert_cafe(seed: SeedContext, owner: User) -> SeededStore:
     store = await insert_store(seed.session, owner.id, _CAFE_PROFILE)
     store.logo_url = upload_picture(seed, "cafe-logo", MediaPurpose.LOGO, store.id)
-    await save_cafe_hours(seed, store)
+    await save_week(seed, store, CAFE_WEEK)
     add_zones(seed, store, CAFE_ZONES)
     return SeededStore(store, [owner], await insert_catalog(seed, store, CAFE_MENU))
