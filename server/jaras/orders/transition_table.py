@@ -31,7 +31,9 @@ _RULES_BY_ACTOR = {
         (OrderStage.READY, OrderStage.PICKED_UP): TransitionRule(fulfilment=Fulfilment.PICKUP),
         (OrderStage.READY, OrderStage.CANCELLED): _WITH_REASON,
         (OrderStage.OUT_FOR_DELIVERY, OrderStage.DELIVERED): _DELIVERY_ONLY,
-        (OrderStage.OUT_FOR_DELIVERY, OrderStage.CANCELLED): _WITH_REASON,
+        (OrderStage.OUT_FOR_DELIVERY, OrderStage.CANCELLED): TransitionRule(
+            fulfilment=Fulfilment.DELIVERY, requires_reason=True
+        ),
     },
     OrderActor.CUSTOMER: {(OrderStage.NEW, OrderStage.CANCELLED): _UNCONDITIONAL},
     OrderActor.SYSTEM: {(OrderStage.NEW, OrderStage.REJECTED): _UNCONDITIONAL},

@@ -11,6 +11,7 @@ from tests.support.orders import (
     get_order,
     place_order,
     post_cancellation,
+    post_order,
     post_transition,
 )
 
@@ -159,3 +160,15 @@ def test_customer_cannot_cancel_an_answered_order(customer, owner, order, stage)
     advance_order(owner, order, stage)
 
     assert read_error(post_cancellation(customer, order)) == (409, "stale_status")
+
+
+def test_order_can_be_accepted_after_closing_time(clock, customer, owner):
+    intervals = [{"opens": "09:00", "closes": "22:00", "overnight": False}]
+    days = [{"weekday": day, "closedAllDay": False, "intervals": intervals} for day in range(7)]
+    read_json(owner.put(f"{owner.store_path}/hours", days=days))
+    clock.move_to("2027-01-11T21:59:00+03:00")
+    order = place_order(customer, owner)
+    clock.move_to("2027-01-11T22:01:00+03:00")
+
+    assert read_error(post_order(customer, owner)) == (409, "store_closed")
+    assert advance_order(owner, order, "preparing")["stage"] == "preparing"
