@@ -10,6 +10,7 @@ from uuid import UUID
 
 from sqlalchemy import any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm.attributes import flag_modified
 
 from jaras.catalog.availability import get_available_qty
 from jaras.catalog.events import publish_products_changed
@@ -60,6 +61,9 @@ def deduct_stock(items: Sequence[OrderItem], products: ProductsById) -> None:
         if product.track_stock:
             item.deducted_qty = item.qty
             product.stock_qty -= item.qty
+        # The ORM batches only updates of the same columns, so untracked lines write them too.
+        flag_modified(item, "deducted_qty")
+        flag_modified(product, "stock_qty")
 
 
 def release_stock(items: Sequence[OrderItem], products: ProductsById, kept_qty: int = 0) -> None:

@@ -1,10 +1,14 @@
+import asyncio
 from collections import Counter
+from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from uuid import uuid4
 
+from sqlalchemy import text
+
 from tests.support.callers import create_owner
 from tests.support.catalog import create_product
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, wait_until
 from tests.support.orders import (
     advance_order,
     create_line,
@@ -111,3 +115,23 @@ def test_opposite_line_orders_do_not_deadlock(customer, owner):
 
     assert count_status_codes(*requests) == {200: 16}
     assert {get_stock(owner, product) for product in products} == {(12, 4)}
+
+
+def test_store_archived_while_placement_waits_gets_no_order(server, customer, owner, product):
+    list_blocked_backends = partial(
+        server.execute_sql,
+        "SELECT pid FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'",
+    )
+
+    async def archive_during_placement(session):
+        await session.execute(text("SELECT FROM order_counters FOR UPDATE"))
+        placement = executor.submit(post_order, customer, owner, [create_line(product)])
+        await asyncio.to_thread(wait_until, list_blocked_backends)
+        await session.execute(text("UPDATE stores SET archived_at = created_at"))
+        return placement
+
+    with ThreadPoolExecutor(1) as executor:
+        response = server.run_transaction(archive_during_placement).result()
+
+    assert response.status_code == 404

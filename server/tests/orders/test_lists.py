@@ -1,8 +1,8 @@
 import pytest
-from tests.support.chat import send_message
 
 from tests.support.callers import STORE_DETAILS, create_customer, create_owner, create_staff
 from tests.support.catalog import create_product
+from tests.support.chat import post_read_marker, send_message
 from tests.support.client import read_json
 from tests.support.orders import (
     DELIVERY_FIELDS,
@@ -130,7 +130,7 @@ def test_unread_count_includes_only_unread_customer_messages(customer, owner, or
     first_message = send_message(customer, order)
     send_message(owner, order)
     send_message(customer, order)
-    read_json(owner.post(f"/orders/{order['id']}/messages/read", lastMessageId=first_message["id"]))
+    read_json(post_read_marker(owner, order, first_message))
 
     assert get_order(owner, order)["unreadMessageCount"] == 1
 

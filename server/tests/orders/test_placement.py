@@ -5,6 +5,7 @@ import pytest
 from tests.support.callers import create_customer, create_owner
 from tests.support.catalog import create_product
 from tests.support.client import read_error, read_json
+from tests.support.hours import set_status
 from tests.support.orders import DELIVERY_FIELDS, create_line, get_stock, place_order, post_order
 
 
@@ -69,10 +70,10 @@ def test_largest_order_keeps_exact_amounts(customer, owner):
     assert place_order(customer, owner, lines)["total"] == "99899999999001.00"
 
 
-def test_replay_returns_the_order_after_the_store_closes(server, customer, owner, product):
+def test_replay_returns_the_order_after_the_store_closes(customer, owner, product):
     lines, request_id = [create_line(product, 5)], str(uuid4())
     order = place_order(customer, owner, lines, requestId=request_id)
-    server.execute_sql("UPDATE stores SET status = 'closed'")
+    set_status(owner, "closed")
 
     assert place_order(customer, owner, lines, requestId=request_id) == order
     assert get_stock(owner, product) == (5, 0)

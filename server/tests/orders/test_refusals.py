@@ -5,12 +5,13 @@ import pytest
 from tests.support.callers import create_owner
 from tests.support.catalog import create_product
 from tests.support.client import read_error, read_json
+from tests.support.hours import set_status
 from tests.support.orders import DELIVERY_FIELDS, create_line, get_stock, place_order, post_order
 from tests.support.zones import create_zone
 
 
 def test_closed_store_refuses_orders(customer, owner):
-    read_json(owner.put(f"{owner.store_path}/status", status="closed"))
+    set_status(owner, "closed")
 
     assert read_error(post_order(customer, owner)) == (409, "store_closed")
 

@@ -4,10 +4,13 @@ from uuid import uuid4
 import pytest
 
 from tests.support.callers import create_staff
+from tests.support.catalog import create_product
 from tests.support.client import read_error, read_json
+from tests.support.hours import set_status, set_weekly_hours
 from tests.support.orders import (
     advance_order,
     complete_order,
+    create_line,
     get_order,
     place_order,
     post_cancellation,
@@ -37,7 +40,7 @@ def test_accept_writes_one_event_with_its_actor(owner, preparing_order):
 
 
 def test_accept_stores_load_and_busy_minutes(server, customer, owner, preparing_order):
-    server.execute_sql("UPDATE stores SET status = 'busy'")
+    set_status(owner, "busy")
 
     advance_order(owner, place_order(customer, owner), "preparing")
 
@@ -163,12 +166,24 @@ def test_customer_cannot_cancel_an_answered_order(customer, owner, order, stage)
 
 
 def test_order_can_be_accepted_after_closing_time(clock, customer, owner):
-    intervals = [{"opens": "09:00", "closes": "22:00", "overnight": False}]
-    days = [{"weekday": day, "closedAllDay": False, "intervals": intervals} for day in range(7)]
-    read_json(owner.put(f"{owner.store_path}/hours", days=days))
+    set_weekly_hours(owner, "09:00-22:00")
     clock.move_to("2027-01-11T21:59:00+03:00")
     order = place_order(customer, owner)
     clock.move_to("2027-01-11T22:01:00+03:00")
 
     assert read_error(post_order(customer, owner)) == (409, "store_closed")
     assert advance_order(owner, order, "preparing")["stage"] == "preparing"
+
+
+def test_accept_statement_count_does_not_depend_on_line_count(server, customer, owner, order):
+    products = [
+        create_product(owner, trackStock=is_tracked, stockQty=1) for is_tracked in (True, False) * 3
+    ]
+    large_order = place_order(customer, owner, [create_line(product) for product in products])
+
+    with server.record_statements() as single_line_statements:
+        read_json(post_transition(owner, order, "preparing"))
+    with server.record_statements() as multiple_line_statements:
+        read_json(post_transition(owner, large_order, "preparing"))
+
+    assert len(multiple_line_statements) == len(single_line_statements)
