@@ -25,11 +25,12 @@ def build_openapi_document(app: FastAPI) -> dict[str, Any]:
 
     error_codes = {RequestError.code} | {error.code for error in _find_subclasses(RequestError)}
     schemas["ErrorCode"] = {"type": "string", "enum": sorted(error_codes)}
-    schemas["ErrorBody"]["properties"]["code"] = {"$ref": _REFERENCE.format(model="ErrorCode")}
 
     frame_classes: list[Any] = sorted(_find_subclasses(Frame), key=lambda frame: frame.__name__)
     _add_schema(schemas, "ServerFrame", TypeAdapter(reduce(or_, frame_classes)), "serialization")
     _add_schema(schemas, "ClientFrame", CLIENT_FRAME_ADAPTER, "validation")
+    for name in ("ErrorBody", "FrameErrorBody"):
+        schemas[name]["properties"]["code"] = {"$ref": _REFERENCE.format(model="ErrorCode")}
     document["components"]["schemas"] = dict(sorted(schemas.items()))
     return document
 

@@ -14,7 +14,7 @@ MAX_AMOUNT = Decimal("999999999.99")
 _CENT = Decimal("0.01")
 _DECIMAL_NUMBER = re.compile(r"[-+]?([0-9]{1,20}[.,]?[0-9]{0,20}|[.,][0-9]{1,20})")
 _GROUPED_NUMBER = re.compile(r"[-+]?[0-9]{1,3}(,[0-9]{3}){1,6}(\.[0-9]+)?")
-_AMBIGUOUS_NUMBER = re.compile(r"[-+]?[1-9][0-9]{0,2},[0-9]{3}")
+_AMBIGUOUS_NUMBER = re.compile(r"[-+]?[0-9]{1,3},[0-9]{3}")
 _ASCII_SYMBOLS = str.maketrans("٫،−", ".,-", "٬")
 
 

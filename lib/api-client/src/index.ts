@@ -1,0 +1,4 @@
+export * from './generated/api';
+export * from './generated/api.schemas';
+export { httpClient } from './httpClient';
+export { type FailureCode, RequestFailure } from './RequestFailure';
