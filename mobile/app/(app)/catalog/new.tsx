@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/shell/Screen';
+
+export default function UnbuiltScreen(): ReactNode {
+  return <Screen title="catalog/new">{null}</Screen>;
+}

@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+
+import { deviceAdapters } from '@/adapters/device';
+import { createApp } from '@/createApp';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
+}
+
+registerRootComponent(createApp({ adapters: deviceAdapters, apiUrl }));

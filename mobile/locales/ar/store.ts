@@ -1,0 +1,3 @@
+import type { Arabic } from '../types';
+
+export const store: Arabic<'store'> = {};

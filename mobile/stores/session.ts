@@ -1,0 +1,9 @@
+import { create } from 'zustand';
+
+export interface Session {
+  token: string;
+  userId: string;
+}
+
+/** Written only by `services/session`. */
+export const useSessionStore = create<{ session: Session | null }>(() => ({ session: null }));

@@ -1,0 +1,76 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildAccount, USER_ID } from '../support/account';
+import { testAdapters } from '../support/adapters';
+import { api, buildErrorBody, getRequestBodies } from '../support/api';
+import { receiveFrame, renderApp, settleRequests } from '../support/renderApp';
+
+async function submitSignInForm(email: string) {
+  fireEvent.changeText(screen.getByLabelText('E-mail'), email);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'correct-password');
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await settleRequests();
+}
+
+function refetchAccount() {
+  return receiveFrame({ type: 'membership.updated', data: { userId: USER_ID } });
+}
+
+test('signing in stores the token and opens Orders', async () => {
+  api.onPost('/auth/login').reply(200, { token: 'new-token' });
+  const app = await renderApp('/sign-in', { isSignedIn: false });
+
+  await submitSignInForm('huda@example.com');
+
+  expect(testAdapters.tokenStorage.saveToken).toHaveBeenCalledWith('new-token');
+  expect(app.getPathname()).toBe('/');
+});
+
+test('an incomplete e-mail is explained before any request', async () => {
+  await renderApp('/sign-in', { isSignedIn: false });
+
+  await submitSignInForm('huda@');
+
+  expect(screen.getByText('Enter a full e-mail address.')).toBeOnTheScreen();
+  expect(getRequestBodies('post', '/auth/login')).toEqual([]);
+});
+
+test('a refused sign-in keeps the typed e-mail', async () => {
+  api.onPost('/auth/login').reply(401, buildErrorBody('invalid_credentials'));
+  await renderApp('/sign-in', { isSignedIn: false });
+
+  await submitSignInForm('huda@example.com');
+
+  expect(screen.getByText('The e-mail or password is wrong.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('huda@example.com');
+});
+
+test('a 401 returns to Sign in', async () => {
+  const app = await renderApp('/store');
+  api.onGet('/me').reply(401, buildErrorBody('unauthenticated'));
+
+  await refetchAccount();
+
+  expect(app.getPathname()).toBe('/sign-in');
+  expect(testAdapters.tokenStorage.deleteToken).toHaveBeenCalled();
+});
+
+test('a network failure keeps the session', async () => {
+  const app = await renderApp('/store');
+  api.onGet('/me').networkError();
+
+  await refetchAccount();
+
+  expect(app.getPathname()).toBe('/store');
+});
+
+test("the app's language is saved on the server when they differ", async () => {
+  const account = buildAccount();
+  api.onPatch('/me').reply(200, account);
+  await renderApp('/store', { language: 'ar' });
+  api.onGet('/me').reply(200, account);
+
+  await refetchAccount();
+
+  expect(getRequestBodies('patch', '/me')).toEqual([{ language: 'ar' }]);
+});

@@ -1,0 +1,31 @@
+import type { InfiniteData } from '@tanstack/react-query';
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** Spread into `useInfiniteQuery` options; `pageParam` is then the `cursor` to request. */
+export const CURSOR_PAGINATION = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: <LastPage extends Page<unknown>>(page: LastPage) =>
+    page.nextCursor ?? undefined,
+};
+
+export function flattenPages<Item>(data: InfiniteData<Page<Item>, unknown>): Item[] {
+  return data.pages.flatMap((page) => page.items);
+}
+
+/** Fetches a whole list. Only for lists whose length the server or the workflow bounds. */
+export async function fetchAllPages<Item>(
+  fetchPage: (query: { limit: number; cursor?: string }) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage({ limit: 100, cursor });
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}
