@@ -1,0 +1,70 @@
+import { type MouseEvent, type ReactNode, useRef } from 'react';
+
+import type { Coordinate, MapCanvasProps } from '@/adapters/map';
+
+const VIEW_SIZE = 300;
+const PIN_PATH = 'M0 0C-6-12-14-18-14-28a14 14 0 1 1 28 0C14-18 6-12 0 0z';
+const VERTEX_PATH = 'M-8 0a8 8 0 1 0 16 0a8 8 0 1 0-16 0';
+
+/** A street grid with a flat projection, in place of react-native-maps. */
+export function PreviewMap(props: MapCanvasProps): ReactNode {
+  const { label, viewport, points = [], shapes = [], onPress } = props;
+  const svgRef = useRef<SVGSVGElement>(null);
+  const scale = VIEW_SIZE / viewport.spanDegrees;
+
+  function projectCoordinate({ lat, lng }: Coordinate): string {
+    return `${(lng - viewport.center.lng) * scale},${(viewport.center.lat - lat) * scale}`;
+  }
+
+  function locateEvent({ clientX, clientY }: MouseEvent): Coordinate {
+    const screenToView = svgRef.current?.getScreenCTM()?.inverse();
+    const { x, y } = new DOMPoint(clientX, clientY).matrixTransform(screenToView);
+    return { lat: viewport.center.lat - y / scale, lng: viewport.center.lng + x / scale };
+  }
+
+  return (
+    <svg
+      ref={svgRef}
+      role="img"
+      aria-label={label}
+      viewBox={`${-VIEW_SIZE / 2} ${-VIEW_SIZE / 2} ${VIEW_SIZE} ${VIEW_SIZE}`}
+      style={{ position: 'absolute', width: '100%', height: '100%', background: '#E8ECE6' }}
+      onClick={(event) => onPress?.(locateEvent(event))}
+    >
+      <pattern
+        id="streets"
+        width="70"
+        height="50"
+        patternUnits="userSpaceOnUse"
+        patternTransform="rotate(-18)"
+      >
+        <path d="M0 25h70M35 0v50" stroke="white" strokeWidth="5" />
+      </pattern>
+      <rect x="-1000" y="-1000" width="2000" height="2000" fill="url(#streets)" />
+      {shapes.map(({ id, coordinates, color }) => (
+        <polygon
+          key={id}
+          points={coordinates.map(projectCoordinate).join(' ')}
+          fill={color}
+          fillOpacity="0.2"
+          stroke={color}
+          strokeWidth="2.5"
+        />
+      ))}
+      {points.map(({ id, coordinate, shape, color, onDragEnd }) => (
+        <path
+          key={id}
+          data-testid={`map-point-${id}`}
+          d={shape === 'pin' ? PIN_PATH : VERTEX_PATH}
+          transform={`translate(${projectCoordinate(coordinate)})`}
+          fill={color}
+          stroke="white"
+          strokeWidth="2"
+          onClick={(event) => event.stopPropagation()}
+          onPointerDown={(event) => event.currentTarget.setPointerCapture(event.pointerId)}
+          onPointerUp={(event) => onDragEnd?.(locateEvent(event))}
+        />
+      ))}
+    </svg>
+  );
+}

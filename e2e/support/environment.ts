@@ -1,0 +1,6 @@
+/** Set E2E_PORT to run several checkouts side by side. */
+export const API_PORT = Number(process.env.E2E_PORT ?? 8100);
+export const APP_PORT = API_PORT + 1;
+export const API_URL = `http://127.0.0.1:${API_PORT}`;
+export const APP_URL = `http://localhost:${APP_PORT}`;
+export const MARKETPLACE_API_KEY = 'end-to-end-marketplace-key-0123456789';
