@@ -1,5 +1,6 @@
 import {
   getGetAccountQueryKey,
+  getGetSetupProgressQueryKey,
   getGetStoreQueryKey,
   getGetStoreQueryOptions,
   type RequestFailure,
@@ -24,6 +25,10 @@ function refetchAccount(): void {
   void queryClient.invalidateQueries({ queryKey: getGetAccountQueryKey() });
 }
 
+function refetchSetupProgress({ storeId }: { storeId: string }): void {
+  void queryClient.invalidateQueries({ queryKey: getGetSetupProgressQueryKey(storeId) });
+}
+
 export function useStore(): UseQueryResult<StoreRead> {
   return useQuery({ ...getGetStoreQueryOptions(useMembership().storeId), ...PERSISTED_QUERY });
 }
@@ -44,4 +49,7 @@ export function useStoreSync(): void {
     void queryClient.invalidateQueries({ queryKey: getGetStoreQueryKey(storeId) });
     refetchAccount();
   });
+  useServerFrame('store.updated', refetchSetupProgress);
+  useServerFrame('products.updated', refetchSetupProgress);
+  useServerFrame('order.new', refetchSetupProgress);
 }
