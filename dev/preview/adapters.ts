@@ -3,6 +3,7 @@ import type { Adapters } from '@/adapters';
 import { previewFiles } from './files';
 import { PreviewDateTimeDialog } from './PreviewDateTimeDialog';
 import { PreviewMap } from './PreviewMap';
+import { previewPush } from './push';
 import { PREVIEW_STORAGE_KEYS } from './storageKeys';
 
 export const previewAdapters: Adapters = {
@@ -12,6 +13,7 @@ export const previewAdapters: Adapters = {
     deleteToken: async () => localStorage.removeItem(PREVIEW_STORAGE_KEYS.token),
   },
   files: previewFiles,
+  push: previewPush,
   async applyLayoutDirection(isRtl) {
     const direction = isRtl ? 'rtl' : 'ltr';
     if (document.documentElement.dir !== direction) {

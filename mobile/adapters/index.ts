@@ -3,12 +3,14 @@ import type { ComponentType } from 'react';
 import type { DateTimeDialogProps } from './dateTimeDialog';
 import type { FileAdapter } from './files';
 import type { MapCanvasProps } from './map';
+import type { PushAdapter } from './push';
 import type { TokenStorage } from './tokenStorage';
 
 /** The platform features that only a phone can run. The entry point supplies them. */
 export interface Adapters {
   tokenStorage: TokenStorage;
   files: FileAdapter;
+  push: PushAdapter;
   /** Sets the layout direction, restarting the app if the direction changes. */
   applyLayoutDirection: (isRtl: boolean) => Promise<void>;
   MapCanvas: ComponentType<MapCanvasProps>;

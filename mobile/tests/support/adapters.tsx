@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import type { Adapters } from '@/adapters';
+import type { AlertPermission, PushEvent } from '@/adapters/push';
 
 /** Find the map and the picker by test id, and call their props with `fireEvent`. */
 export const testAdapters = {
@@ -13,6 +14,16 @@ export const testAdapters = {
     printDocument: jest.fn(),
     shareDocumentAsPdf: jest.fn(),
     shareRemoteFile: jest.fn(),
+  },
+  push: {
+    getPermission: jest.fn(async (): Promise<AlertPermission> => 'granted'),
+    requestPermission: jest.fn(),
+    openSettings: jest.fn(),
+    registerToken: jest.fn(async () => ({ token: 'device-token-1', platform: 'ios' as const })),
+    unregisterToken: jest.fn(),
+    onNotification: jest.fn((_listener: (event: PushEvent) => void) => () => {}),
+    showLocalAlert: jest.fn(),
+    dismissAllAlerts: jest.fn(),
   },
   applyLayoutDirection: jest.fn(),
   MapCanvas: (props) => <View testID="map" {...props} />,
