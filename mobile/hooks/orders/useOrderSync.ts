@@ -1,1 +1,62 @@
-export function useOrderSync(): void {}
+import {
+  getGetOrderCountsQueryKey,
+  getGetPrepSuggestionsQueryKey,
+  getGetTodaySummaryQueryKey,
+} from '@jaras/api-client';
+import { useEffect } from 'react';
+
+import { useServerFrame } from '@/hooks/useServerFrame';
+import { queryClient } from '@/services/queryClient';
+
+import { cacheOrder, getOpenOrdersKey, getOrderPagesKey, subscribeToOrders } from './orderCache';
+import { reloadOrder } from './useOrder';
+
+const REFETCH_THROTTLE_MS = 1000;
+
+/** Invalidates the queries that the server computes from many orders. */
+function invalidateDerivedQueries(storeId: string): void {
+  for (const queryKey of [
+    getGetOrderCountsQueryKey(storeId),
+    getGetTodaySummaryQueryKey(storeId),
+    getGetPrepSuggestionsQueryKey(storeId),
+    getOrderPagesKey(storeId),
+  ]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+}
+
+function useThrottledInvalidation(): void {
+  useEffect(() => {
+    const timersByStoreId = new Map<string, ReturnType<typeof setTimeout>>();
+    const unsubscribe = subscribeToOrders(({ storeId }, isChanged) => {
+      if (!isChanged || timersByStoreId.has(storeId)) return;
+      const timer = setTimeout(() => {
+        timersByStoreId.delete(storeId);
+        invalidateDerivedQueries(storeId);
+      }, REFETCH_THROTTLE_MS);
+      timersByStoreId.set(storeId, timer);
+    });
+    return () => {
+      unsubscribe();
+      timersByStoreId.forEach((timer) => clearTimeout(timer));
+    };
+  }, []);
+}
+
+export function useOrderSync(): void {
+  useThrottledInvalidation();
+  useServerFrame('order.new', cacheOrder);
+  useServerFrame('order.updated', cacheOrder);
+  // These two change `unreadMessageCount`, without an order frame.
+  useServerFrame('message.new', ({ orderId, senderType }) => {
+    if (senderType === 'customer') void reloadOrder(orderId);
+  });
+  useServerFrame('message.read', ({ orderId, readerType }) => {
+    if (readerType === 'store') void reloadOrder(orderId);
+  });
+  // The store's settings and status determine `autoRejectAt` and the suggestions.
+  useServerFrame('store.updated', ({ storeId }) => {
+    void queryClient.invalidateQueries({ queryKey: getOpenOrdersKey(storeId) });
+    invalidateDerivedQueries(storeId);
+  });
+}
