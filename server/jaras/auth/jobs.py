@@ -1,8 +1,8 @@
 from jaras.auth.models import AuthAttempt, PasswordResetCode, UserSession
-from jaras.auth.pruning import PRUNING_INTERVAL_SECONDS, prune_rows
 from jaras.auth.rate_limits import ATTEMPT_WINDOW
 from jaras.core.clock import get_current_time
 from jaras.core.context import ServerContext
+from jaras.core.pruning import PRUNING_INTERVAL_SECONDS, prune_rows
 from jaras.core.scheduler import Job
 
 

@@ -7,26 +7,18 @@ from fastapi import Depends
 
 from jaras.auth.dependencies import CurrentUser
 from jaras.auth.principals import Member
+from jaras.auth.resources import load_store_resource
 from jaras.catalog.models import Category, Product
 from jaras.core.context import DatabaseSession
-from jaras.core.errors import NotFoundError
 from jaras.core.permissions import Permission
 
 
 async def load_product(product_id: UUID, user: CurrentUser, session: DatabaseSession) -> Product:
-    product = await session.get(Product, product_id)
-    if product is None:
-        raise NotFoundError
-    user.authorize_store(product.store_id, Permission.PRODUCTS)
-    return product
+    return await load_store_resource(session, user, Product, product_id, Permission.PRODUCTS)
 
 
 async def load_category(category_id: UUID, user: CurrentUser, session: DatabaseSession) -> Category:
-    category = await session.get(Category, category_id)
-    if category is None:
-        raise NotFoundError
-    user.authorize_store(category.store_id, Permission.PRODUCTS)
-    return category
+    return await load_store_resource(session, user, Category, category_id, Permission.PRODUCTS)
 
 
 AuthorizedProduct = Annotated[Product, Depends(load_product)]

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from jaras.core.clock import get_current_time
@@ -44,8 +44,8 @@ class Product(Model):
     category_sort_order: Mapped[int] = mapped_column(server_default=str(UNCATEGORISED_SORT_ORDER))
     request_id: Mapped[UUID | None]
     name: Mapped[str]
-    # `create_search_key(name)`.
-    search_key: Mapped[str]
+    # `create_search_key(name)`. It sorts by code point, as in the app, in any database locale.
+    search_key: Mapped[str] = mapped_column(Text(collation="C"))
     description: Mapped[str] = mapped_column(default="")
     price: Mapped[Decimal]
     discount_type: Mapped[DiscountType] = mapped_column(default=DiscountType.NONE)

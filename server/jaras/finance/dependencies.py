@@ -4,9 +4,9 @@ from uuid import UUID
 from fastapi import Depends
 
 from jaras.auth.dependencies import CurrentUser, FinanceMember
+from jaras.auth.resources import load_store_resource
 from jaras.core.clock import get_current_time
 from jaras.core.context import DatabaseSession
-from jaras.core.errors import NotFoundError
 from jaras.core.permissions import Permission
 from jaras.finance.models import Invoice
 from jaras.finance.months import Month
@@ -20,11 +20,7 @@ async def get_statement_month(member: FinanceMember, month: IsoMonth | None = No
 
 
 async def load_invoice(invoice_id: UUID, user: CurrentUser, session: DatabaseSession) -> Invoice:
-    invoice = await session.get(Invoice, invoice_id)
-    if invoice is None:
-        raise NotFoundError
-    user.authorize_store(invoice.store_id, Permission.FINANCE)
-    return invoice
+    return await load_store_resource(session, user, Invoice, invoice_id, Permission.FINANCE)
 
 
 StatementMonth = Annotated[Month, Depends(get_statement_month)]

@@ -4,8 +4,8 @@ from uuid import UUID
 from fastapi import Depends
 
 from jaras.auth.dependencies import CurrentUser
+from jaras.auth.resources import load_store_resource
 from jaras.core.context import DatabaseSession
-from jaras.core.errors import NotFoundError
 from jaras.core.permissions import Permission
 from jaras.hours.models import SpecialHours
 
@@ -13,11 +13,9 @@ from jaras.hours.models import SpecialHours
 async def lock_special_hours(
     special_hours_id: UUID, user: CurrentUser, session: DatabaseSession
 ) -> SpecialHours:
-    special_hours = await session.get(SpecialHours, special_hours_id, with_for_update=True)
-    if special_hours is None:
-        raise NotFoundError
-    user.authorize_store(special_hours.store_id, Permission.SETTINGS)
-    return special_hours
+    return await load_store_resource(
+        session, user, SpecialHours, special_hours_id, Permission.SETTINGS, for_update=True
+    )
 
 
 LockedSpecialHours = Annotated[SpecialHours, Depends(lock_special_hours)]

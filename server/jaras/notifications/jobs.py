@@ -3,9 +3,9 @@ from uuid import UUID
 
 from sqlalchemy import delete
 
-from jaras.auth.pruning import prune_rows
 from jaras.core.clock import get_current_time
 from jaras.core.context import ServerContext
+from jaras.core.pruning import prune_rows
 from jaras.core.scheduler import Job
 from jaras.core.senders import PushMessage, PushOutcome, PushSender
 from jaras.notifications.models import DeviceToken, Notification

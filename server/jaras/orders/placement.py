@@ -34,7 +34,7 @@ from jaras.orders.requests import OrderCreate, OrderItemCreate
 from jaras.orders.stock import ProductsById, lock_products, publish_stock_change, reserve_stock
 from jaras.orders.totals import update_totals
 from jaras.stores.models import Store
-from jaras.zones.matching import find_delivery_zone
+from jaras.zones.matching import find_delivery_zone, get_effective_min_order
 from jaras.zones.models import DeliveryZone
 
 _LOCK_REQUEST = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
@@ -75,7 +75,7 @@ async def submit_order(
     items = _create_items(order, request.items, products, store.timezone)
     reserve_stock(items, products)
     update_totals(order, items)
-    min_order = max(zone.min_order, store.self_delivery_min_order) if zone else ZERO
+    min_order = get_effective_min_order(store, zone) if zone else ZERO
     if order.subtotal - order.discount < min_order:
         raise BelowMinimumOrderError(min_order)
 

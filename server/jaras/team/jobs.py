@@ -1,6 +1,6 @@
-from jaras.auth.pruning import PRUNING_INTERVAL_SECONDS, prune_rows
 from jaras.core.clock import get_current_time
 from jaras.core.context import ServerContext
+from jaras.core.pruning import PRUNING_INTERVAL_SECONDS, prune_rows
 from jaras.core.scheduler import Job
 from jaras.team.models import Invite
 

@@ -9,6 +9,8 @@ from jaras.core.errors import ForbiddenError, NotFoundError
 from jaras.core.events import AccessChangedEvent, publish_event
 from jaras.core.permissions import Permission, Role
 from jaras.orders.models import Order, OrderCounter
+from jaras.stores.events import publish_store_updated
+from jaras.stores.locking import lock_store
 from jaras.stores.models import Store
 from jaras.team.errors import StoreHasOpenOrdersError
 from jaras.team.memberships import publish_membership_change, require_staff_role
@@ -17,7 +19,7 @@ from jaras.team.models import Invite, Membership
 
 async def lock_owned_store(session: AsyncSession, member: Member) -> Store:
     """Lock the store of `member` and check ownership, which a concurrent request can change."""
-    store = await session.get_one(Store, member.store_id, with_for_update={"key_share": True})
+    store = await lock_store(session, member.store_id)
     if store.archived_at is not None:
         raise NotFoundError
     if store.owner_id != member.user_id:
@@ -38,6 +40,7 @@ async def replace_owner(session: AsyncSession, successor: Membership) -> None:
     store.owner_id = successor.user_id
     successor.role = Role.OWNER
     successor.permissions = list(Permission)
+    publish_store_updated(session, store.id)
     await publish_membership_change(session, store.id, successor.user_id)
 
 

@@ -8,12 +8,12 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.auth.credentials import create_user, verify_credentials
+from jaras.auth.locking import lock_active_user
 from jaras.auth.models import User
 from jaras.auth.rate_limits import limit_failures
 from jaras.auth.schemas import Credentials, Registration
 from jaras.auth.sessions import start_session
 from jaras.core.error_handlers import convert_validation_errors
-from jaras.core.errors import UnauthenticatedError
 from jaras.core.settings import Settings
 from jaras.team.invites import load_pending_invite
 from jaras.team.memberships import insert_staff_membership
@@ -27,10 +27,7 @@ async def redeem_as_user(
 ) -> UUID:
     """Add a signed-in user to the store of `code`, and return the store's id."""
     async with limit_failures(session, "redeem_invite", str(user_id), client_address):
-        # The lock keeps a concurrently deleted account from gaining a membership.
-        user = await session.get_one(User, user_id, with_for_update={"read": True})
-        if user.email is None:
-            raise UnauthenticatedError("The account is deleted")
+        await lock_active_user(session, user_id)
         return await _consume_invite(session, code, user_id)
 
 

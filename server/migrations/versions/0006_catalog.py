@@ -27,7 +27,7 @@ def upgrade() -> None:
         sa.Column("category_sort_order", sa.Integer(), server_default="2147483647", nullable=False),
         sa.Column("request_id", sa.Uuid(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("search_key", sa.Text(), nullable=False),
+        sa.Column("search_key", sa.Text(collation="C"), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("price", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("discount_type", sa.String(32), nullable=False),

@@ -1,6 +1,7 @@
 """Scratch databases on the PostgreSQL server that DATABASE_URL names."""
 
 import asyncio
+from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
 from urllib.parse import urlsplit
@@ -13,17 +14,17 @@ from alembic.config import Config
 from jaras.core.settings import DatabaseSettings, load_settings
 
 
-def create_alembic_config(database_url):
+def create_alembic_config(database_url: str) -> Config:
     return Config(
         Path(__file__).parents[2] / "alembic.ini", attributes={"database_url": database_url}
     )
 
 
-def query_database(database_url, sql, *arguments):
-    async def fetch_rows():
+def query_database(database_url: str, sql: str, *arguments: object) -> list[asyncpg.Record]:
+    async def fetch_rows() -> list[asyncpg.Record]:
         connection = await asyncpg.connect(database_url)
         try:
-            return await connection.fetch(sql, *arguments)
+            return list(await connection.fetch(sql, *arguments))
         finally:
             await connection.close()
 
@@ -31,7 +32,7 @@ def query_database(database_url, sql, *arguments):
 
 
 @contextmanager
-def create_scratch_database():
+def create_scratch_database() -> Iterator[str]:
     """Yield the URL of a new, migrated database, and drop it afterwards."""
     server_url = urlsplit(load_settings(DatabaseSettings).database_url)
     name = f"jaras_test_{uuid4().hex}"

@@ -1,0 +1,13 @@
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from jaras.auth.models import User
+from jaras.core.errors import UnauthenticatedError
+
+
+async def lock_active_user(session: AsyncSession, user_id: UUID) -> None:
+    """Keep an account from gaining a membership while it is being deleted."""
+    user = await session.get_one(User, user_id, with_for_update={"read": True})
+    if user.email is None:
+        raise UnauthenticatedError("The account is deleted")
