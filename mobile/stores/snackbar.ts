@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
 export interface SnackbarMessage {
-  kind: 'success' | 'error';
+  kind: 'success' | 'info' | 'error';
   text: string;
   action?: { label: string; onPress: () => void };
 }
@@ -20,6 +20,10 @@ function showMessage(message: SnackbarMessage, feedback: NotificationFeedbackTyp
 
 export function showSuccessMessage(text: string, action?: SnackbarMessage['action']): void {
   showMessage({ kind: 'success', text, action }, NotificationFeedbackType.Success);
+}
+
+export function showInfoMessage(text: string, action?: SnackbarMessage['action']): void {
+  showMessage({ kind: 'info', text, action }, NotificationFeedbackType.Warning);
 }
 
 export function showErrorMessage(text: string, action?: SnackbarMessage['action']): void {

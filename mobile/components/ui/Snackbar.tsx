@@ -12,8 +12,9 @@ import { Touchable } from './Touchable';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
-// Clears the tab bar and a screen's pinned action.
-const BOTTOM_OFFSET = 92;
+// Clears the tab bar with the new-order banner, and a screen's pinned action.
+const BOTTOM_OFFSET = 128;
+const ICONS = { success: 'check-circle', info: 'bell', error: 'alert-circle' } as const;
 
 /** Shows the current snackbar message. Only its action takes touches; others pass through. */
 export function Snackbar(): ReactNode {
@@ -37,11 +38,7 @@ export function Snackbar(): ReactNode {
     <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <View role="status" style={[styles.pill, styles[kind]]}>
         <View style={styles.message}>
-          <Icon
-            name={kind === 'success' ? 'check-circle' : 'alert-circle'}
-            size={18}
-            color={colors.textOnDark}
-          />
+          <Icon name={ICONS[kind]} size={18} color={colors.textOnDark} />
           <AppText variant="meta" weight={600} color={colors.textOnDark} style={styles.text}>
             {text}
           </AppText>
@@ -80,6 +77,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   success: { backgroundColor: colors.header },
+  info: { backgroundColor: colors.hero },
   error: { backgroundColor: tones.red.text },
   message: {
     flexShrink: 1,
