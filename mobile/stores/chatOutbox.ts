@@ -1,6 +1,5 @@
 import type { FailureCode } from '@jaras/api-client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -41,6 +40,9 @@ export const useChatOutboxStore = create<ChatOutbox>()(
   }),
 );
 
+/** The fraction sent of each upload in progress, by `clientId`. */
+export const useUploadProgressStore = create<Record<string, number | undefined>>(() => ({}));
+
 export function isSameConversation(first: ConversationKey, second: ConversationKey): boolean {
   return first.userId === second.userId && first.orderId === second.orderId;
 }
@@ -51,18 +53,16 @@ export function deletePhotoFile({ photoFileName }: MessageDraft): void {
   }
 }
 
-export function enqueueMessage(draft: MessageDraft): void {
-  useChatOutboxStore.setState(({ messages }) => ({
-    messages: [...messages, { ...draft, clientId: randomUUID() }],
-  }));
-}
-
 export function updateQueuedMessage(clientId: string, changes: Partial<QueuedMessage>): void {
   useChatOutboxStore.setState(({ messages }) => ({
     messages: messages.map((message) =>
       message.clientId === clientId ? { ...message, ...changes } : message,
     ),
   }));
+}
+
+export function retryQueuedMessage(clientId: string): void {
+  updateQueuedMessage(clientId, { failureCode: undefined });
 }
 
 export function removeQueuedMessage(message: QueuedMessage): void {

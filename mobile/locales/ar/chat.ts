@@ -1,3 +1,51 @@
 import type { Arabic } from '../types';
 
-export const chat: Arabic<'chat'> = {};
+export const chat: Arabic<'chat'> = {
+  title: 'المحادثة',
+  order: 'طلب {{number}}',
+  viewOrder: 'عرض الطلب',
+  offline: 'لا يوجد اتصال. ستُرسل رسائلك عند عودته.',
+  closed: 'هذه المحادثة مغلقة',
+  message: 'اكتب رسالة',
+  send: 'إرسال',
+  tooLong: 'الرسالة طويلة: عدد حروفها {{length}} والحد {{max}}.',
+  loadEarlier: 'الرسائل السابقة',
+  scrollToLatest: 'الانتقال إلى آخر رسالة',
+  fromCustomer: 'من العميل',
+  fromStore: 'من متجرك',
+  empty: {
+    open: { title: 'لا توجد رسائل بعد', hint: 'اسأل العميل أو طمئنه على طلبه.' },
+    closed: { title: 'لا توجد رسائل', hint: 'لم تُرسل أي رسالة بخصوص هذا الطلب.' },
+  },
+  status: { pending: 'بانتظار الإرسال', sent: 'أُرسلت', read: 'قُرئت', failed: 'لم تُرسل' },
+  failure: {
+    snackbar: 'تعذّر إرسال رسالة إلى أحد العملاء.',
+    openChat: 'فتح المحادثة',
+    deleteTitle: 'حذف هذه الرسالة؟',
+    deleteMessage: 'لم تُرسل الرسالة، وستُحذف من هذا الهاتف.',
+  },
+  photo: {
+    label: 'صورة',
+    open: 'عرض الصورة',
+    attached: 'الصورة جاهزة للإرسال',
+    captionHint: 'أضف تعليقًا إن أردت.',
+    remove: 'إزالة الصورة',
+    loadFailed: 'تعذّر تحميل الصورة. اضغط للمحاولة مجددًا.',
+    saveFailed: 'تعذّر حفظ الصورة. وفّر مساحة على الهاتف وحاول مجددًا.',
+  },
+  quickReplies: {
+    received: 'وصلنا طلبك',
+    itemUnavailable: 'نفد أحد الأصناف، هل يناسبك بديل؟',
+    preparing: 'نجهّز طلبك الآن',
+    runningLate: 'سنتأخر قليلًا، نعتذر منك',
+    ready: 'طلبك جاهز',
+    awaitingPickup: 'متى تمر لاستلام الطلب؟',
+    leavingSoon: 'سينطلق المندوب بعد قليل',
+    onTheWay: 'طلبك في الطريق إليك',
+    driverArrived: 'وصل المندوب',
+    confirmAddress: 'هل يمكنك تأكيد العنوان؟',
+    thanks: 'شكرًا لطلبك',
+    askFeedback: 'هل كان كل شيء كما تحب؟',
+    apology: 'نعتذر، لم نتمكن من إتمام طلبك',
+  },
+};

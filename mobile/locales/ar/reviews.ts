@@ -1,3 +1,46 @@
 import type { Arabic } from '../types';
 
-export const reviews: Arabic<'reviews'> = {};
+export const reviews: Arabic<'reviews'> = {
+  count_zero: 'لا تقييمات',
+  count_one: 'تقييم واحد',
+  count_two: 'تقييمان',
+  count_few: '{{count}} تقييمات',
+  count_many: '{{count}} تقييمًا',
+  count_other: '{{count}} تقييم',
+  stars_zero: 'بلا نجوم',
+  stars_one: 'نجمة واحدة',
+  stars_two: 'نجمتان',
+  stars_few: '{{count}} نجوم',
+  stars_many: '{{count}} نجمة',
+  stars_other: '{{count}} نجمة',
+  rating: 'التقييم {{rating}} من 5',
+  order: 'طلب {{number}}',
+  linkedReview: 'من التنبيه',
+  filters: { all: 'الكل', awaitingReply: 'بانتظار الرد' },
+  empty: {
+    title: 'لا توجد تقييمات بعد',
+    hint: 'يمكن للعميل تقييم طلبه بعد اكتماله.',
+  },
+  noMatches: {
+    title: 'لا توجد تقييمات بهذه الدرجة',
+    hint: 'اختر درجة أخرى أو اعرض الكل.',
+  },
+  allAnswered: {
+    title: 'لا شيء ينتظر ردّك',
+    hint: 'لا يوجد هنا أي تقييم بلا رد.',
+  },
+  showAll: 'عرض كل التقييمات',
+  reply: {
+    label: 'ردّك',
+    write: 'اكتب ردًا…',
+    title: 'الرد على {{name}}',
+    edit: 'تعديل الرد',
+    edited: 'معدّل',
+    hint: 'سيرى العميل ردّك، ويمكنك تعديله مرة واحدة.',
+    editWarning: 'يمكن تعديل الرد مرة واحدة فقط، وبعد الحفظ يصبح نهائيًا.',
+    send: 'إرسال الرد',
+    saveEdit: 'حفظ الرد النهائي',
+    sent: 'تم إرسال الرد',
+    updated: 'تم تعديل الرد',
+  },
+};

@@ -1,1 +1,36 @@
-export const reviews = {};
+export const reviews = {
+  count_one: '{{count}} review',
+  count_other: '{{count}} reviews',
+  stars_one: '{{count}} star',
+  stars_other: '{{count}} stars',
+  rating: 'Rated {{rating}} out of 5',
+  order: 'Order {{number}}',
+  linkedReview: 'From your alert',
+  filters: { all: 'All', awaitingReply: 'Awaiting reply' },
+  empty: {
+    title: 'No reviews yet',
+    hint: 'Customers can rate an order once it is completed.',
+  },
+  noMatches: {
+    title: 'No reviews with this rating',
+    hint: 'Choose another rating, or see them all.',
+  },
+  allAnswered: {
+    title: 'All caught up',
+    hint: 'No review here is waiting for a reply.',
+  },
+  showAll: 'Show all reviews',
+  reply: {
+    label: 'Your reply',
+    write: 'Write a reply…',
+    title: 'Reply to {{name}}',
+    edit: 'Edit reply',
+    edited: 'Edited',
+    hint: 'The customer will see your reply. You can edit it once.',
+    editWarning: 'A reply can be edited only once. After you save, it is final.',
+    send: 'Send reply',
+    saveEdit: 'Save final reply',
+    sent: 'Reply sent',
+    updated: 'Reply updated',
+  },
+};

@@ -1,0 +1,40 @@
+import * as api from '@jaras/api-client';
+
+import { createOwner } from '../support/actors';
+import { expect, test } from '../support/fixtures';
+import { submitReview } from '../support/reviews';
+
+test('acceptance 12: review reply', async ({ openApp }) => {
+  const owner = await createOwner();
+  const review = await submitReview(owner, { rating: 2, comment: 'The food was cold.' });
+  const page = await openApp(owner, '/reviews');
+  const card = page.getByTestId('review-card');
+
+  await page.getByRole('button', { name: 'Reply to Layla' }).click();
+  await page.getByRole('textbox', { name: 'Your reply' }).fill('We are sorry.');
+  await page.getByRole('button', { name: 'Send reply' }).click();
+  await expect(card).toContainText(/The food was cold\..*We are sorry\./);
+
+  await page.getByRole('button', { name: 'Edit reply' }).click();
+  await expect(page.getByText('A reply can be edited only once.')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Your reply' }).fill('Your next wrap is on us.');
+  await page.getByRole('button', { name: 'Save final reply' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await expect(card).toContainText('Your next wrap is on us.');
+  await expect(page.getByRole('button', { name: 'Edit reply' })).toBeHidden();
+  await expect(
+    api.setReviewReply(review.id, { reply: 'A second edit' }, owner.request),
+  ).rejects.toMatchObject({ code: 'reply_already_edited' });
+});
+
+test('a new review appears without a refresh', async ({ openApp }) => {
+  const owner = await createOwner();
+  const page = await openApp(owner, '/reviews');
+  await expect(page.getByText('No reviews yet')).toBeVisible();
+
+  await submitReview(owner, { rating: 4, comment: 'Generous portions.' });
+
+  await expect(page.getByTestId('review-card')).toContainText('Generous portions.');
+  await expect(page.getByText('4.0')).toBeVisible();
+});
