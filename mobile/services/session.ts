@@ -1,10 +1,49 @@
-import { getAccount, getGetAccountQueryKey } from '@jaras/api-client';
+import { getAccount, getGetAccountQueryKey, signOut } from '@jaras/api-client';
+import { MutationObserver, noop } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 
 import { getAdapters } from '@/adapters';
+import { t } from '@/services/i18n';
 import { queryClient } from '@/services/queryClient';
 import { eraseQueryCache, startQueryPersistence } from '@/services/queryPersistence';
 import { usePreferencesStore } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
+import { showErrorMessage } from '@/stores/snackbar';
+
+function createRequestOptions(token: string): { headers: Record<string, string> } {
+  return { headers: { Authorization: `Bearer ${token}` } };
+}
+
+/**
+ * Revokes `token` once the server is reachable, which also stops this phone's push alerts.
+ * Until then `token` stays stored without a `userId`, so that a restart resumes the revocation.
+ */
+async function revokeToken(token: string): Promise<void> {
+  const revocation = new MutationObserver(queryClient, {
+    mutationFn: () => signOut(createRequestOptions(token)),
+    networkMode: 'online',
+    retry: (_failureCount, error) => error.isTransient,
+    meta: { handlesError: true },
+  });
+  // The server refuses only a token that is already invalid.
+  await revocation.mutate().catch(noop);
+  const { tokenStorage } = getAdapters();
+  if ((await tokenStorage.loadToken()) === token) {
+    await tokenStorage.deleteToken();
+  }
+}
+
+/** expo-image has no eviction by URL, so erasing chat photos erases every cached image. */
+export async function eraseImageCache(): Promise<void> {
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
+/** Returns the app to Sign in and erases the user's cached data. */
+async function clearSessionState(): Promise<void> {
+  useSessionStore.setState({ session: null });
+  await usePreferencesStore.setState({ userId: null });
+  await Promise.all([eraseQueryCache(), eraseImageCache()]);
+}
 
 /** Resumes the stored session without a request, so that the app also starts offline. */
 export async function restoreSession(): Promise<void> {
@@ -13,11 +52,13 @@ export async function restoreSession(): Promise<void> {
   if (token && userId) {
     await startQueryPersistence(userId);
     useSessionStore.setState({ session: { token, userId } });
+  } else if (token) {
+    void revokeToken(token);
   }
 }
 
 export async function startSession(token: string): Promise<void> {
-  const account = await getAccount({ headers: { Authorization: `Bearer ${token}` } });
+  const account = await getAccount(createRequestOptions(token));
   const userId = account.user.id;
   await getAdapters().tokenStorage.saveToken(token);
   await usePreferencesStore.setState({ userId });
@@ -26,9 +67,18 @@ export async function startSession(token: string): Promise<void> {
   useSessionStore.setState({ session: { token, userId } });
 }
 
-/** Removes the session and its cached data from the phone, which returns the app to Sign in. */
+/** Ends a session whose token the server has refused. */
 export async function endSession(): Promise<void> {
-  useSessionStore.setState({ session: null });
+  showErrorMessage(t('errors.unauthenticated'));
+  await clearSessionState();
   await getAdapters().tokenStorage.deleteToken();
-  await eraseQueryCache();
+}
+
+/** Signs out at the user's request, without waiting for the server. */
+export async function revokeSession(): Promise<void> {
+  const { session } = useSessionStore.getState();
+  if (session) {
+    await clearSessionState();
+    void revokeToken(session.token);
+  }
 }

@@ -7,7 +7,8 @@ const STORAGE_KEY = 'jaras.sessionToken';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secureTokenStorage: TokenStorage = {
-  loadToken: () => SecureStore.getItemAsync(STORAGE_KEY, OPTIONS),
+  // Android rejects every read of an entry that it cannot decrypt. Signing in replaces the entry.
+  loadToken: () => SecureStore.getItemAsync(STORAGE_KEY, OPTIONS).catch(() => null),
   saveToken: (token) => SecureStore.setItemAsync(STORAGE_KEY, token, OPTIONS),
   deleteToken: () => SecureStore.deleteItemAsync(STORAGE_KEY, OPTIONS),
 };

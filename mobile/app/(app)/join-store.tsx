@@ -1,7 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRedeemInvite } from '@jaras/api-client';
 import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 
+import { FormCodeField } from '@/components/auth/FormCodeField';
 import { Screen } from '@/components/shell/Screen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { refetchAccount } from '@/hooks/account/useAccountSync';
+import { useStoreEntry } from '@/hooks/account/useStoreEntry';
+import { t } from '@/services/i18n';
+import { useIsOffline } from '@/stores/connectivity';
+import { codeSchema } from '@/utils/auth/codes';
 
-export default function UnbuiltScreen(): ReactNode {
-  return <Screen title="join-store">{null}</Screen>;
+const redemptionSchema = z.object({ code: codeSchema });
+
+export default function JoinStoreScreen(): ReactNode {
+  const isOffline = useIsOffline();
+  const redemption = useRedeemInvite({
+    mutation: { meta: { handlesError: true }, onSuccess: refetchAccount },
+  });
+  useStoreEntry(redemption.data?.storeId);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(redemptionSchema),
+    defaultValues: { code: '' },
+  });
+
+  return (
+    <Screen title={t('account.stores.join')}>
+      <ScrollBody
+        footer={
+          <Button
+            size="main"
+            label={t('auth.invite.submit')}
+            isDisabled={isOffline}
+            isLoading={redemption.isPending}
+            onPress={handleSubmit((data) => redemption.mutate({ data }))}
+          />
+        }
+      >
+        <Card>
+          <ListRow
+            title={t('auth.invite.title')}
+            subtitle={t('auth.invite.subtitle')}
+            leading={<IconTile icon="key" tone="amber" />}
+          />
+          <FormCodeField control={control} name="code" kind="invite" />
+        </Card>
+        <ErrorNotice error={redemption.error} />
+      </ScrollBody>
+    </Screen>
+  );
 }

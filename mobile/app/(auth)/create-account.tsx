@@ -1,65 +1,31 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { registerUser } from '@jaras/api-client';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { FormProvider, useForm } from 'react-hook-form';
 
 import { AuthFrame } from '@/components/auth/AuthFrame';
+import { CredentialFields } from '@/components/auth/CredentialFields';
 import { Button } from '@/components/ui/Button';
-import { FormEmailField, FormPasswordField, FormTextField } from '@/components/ui/FormTextField';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { useSessionStart } from '@/hooks/account/useSessionStart';
 import { getLanguage, t } from '@/services/i18n';
-import {
-  createRequiredTextSchema,
-  emailAddressSchema,
-  newPasswordSchema,
-} from '@/utils/fieldSchemas';
-
-const registrationSchema = z.object({
-  displayName: createRequiredTextSchema(80),
-  email: emailAddressSchema,
-  password: newPasswordSchema,
-});
+import { registrationSchema } from '@/utils/auth/schemas';
 
 export default function CreateAccountScreen(): ReactNode {
   const sessionStart = useSessionStart(registerUser);
-  const { control, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(registrationSchema),
     defaultValues: { displayName: '', email: '', password: '' },
   });
-  const submitForm = handleSubmit((registration) =>
+  const submitForm = form.handleSubmit((registration) =>
     sessionStart.mutate({ ...registration, language: getLanguage() }),
   );
 
   return (
     <AuthFrame title={t('auth.createAccount.title')} subtitle={t('auth.createAccount.subtitle')}>
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('auth.name')}
-        icon="user"
-        autoComplete="name"
-        autoCapitalize="words"
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus('email')}
-      />
-      <FormEmailField
-        control={control}
-        name="email"
-        label={t('auth.email')}
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <FormPasswordField
-        control={control}
-        name="password"
-        label={t('auth.password')}
-        hint={t('validation.password')}
-        autoComplete="new-password"
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
-      />
+      <FormProvider {...form}>
+        <CredentialFields isNewAccount onSubmit={submitForm} />
+      </FormProvider>
       <ErrorNotice error={sessionStart.error} />
       <Button
         size="main"

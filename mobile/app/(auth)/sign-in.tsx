@@ -2,43 +2,38 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { signIn } from '@jaras/api-client';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { FormProvider, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { AuthFrame } from '@/components/auth/AuthFrame';
+import { CredentialFields } from '@/components/auth/CredentialFields';
 import { Button } from '@/components/ui/Button';
-import { FormEmailField, FormPasswordField } from '@/components/ui/FormTextField';
 import { ErrorNotice } from '@/components/ui/Notice';
+import { spacing } from '@/constants/theme';
 import { useSessionStart } from '@/hooks/account/useSessionStart';
 import { t } from '@/services/i18n';
-import { currentPasswordSchema, emailAddressSchema } from '@/utils/fieldSchemas';
-
-const credentialsSchema = z.object({ email: emailAddressSchema, password: currentPasswordSchema });
+import { credentialsSchema } from '@/utils/auth/schemas';
 
 export default function SignInScreen(): ReactNode {
   const sessionStart = useSessionStart(signIn);
-  const { control, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: '', password: '' },
   });
-  const submitForm = handleSubmit((credentials) => sessionStart.mutate(credentials));
+  const submitForm = form.handleSubmit((credentials) => sessionStart.mutate(credentials));
 
   return (
     <AuthFrame isFirstScreen title={t('auth.signIn.title')} subtitle={t('auth.signIn.subtitle')}>
-      <FormEmailField
-        control={control}
-        name="email"
-        label={t('auth.email')}
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <FormPasswordField
-        control={control}
-        name="password"
-        label={t('auth.password')}
-        autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
+      <FormProvider {...form}>
+        <CredentialFields onSubmit={submitForm} />
+      </FormProvider>
+      <Button
+        variant="link"
+        label={t('auth.signIn.forgotPassword')}
+        onPress={() =>
+          router.push({ pathname: '/reset-password', params: { email: form.getValues('email') } })
+        }
+        style={[styles.link, styles.trailingLink]}
       />
       <ErrorNotice error={sessionStart.error} />
       <Button
@@ -49,9 +44,21 @@ export default function SignInScreen(): ReactNode {
       />
       <Button
         variant="outline"
+        icon="key"
+        label={t('auth.signIn.useInvite')}
+        onPress={() => router.push('/redeem-invite')}
+      />
+      <Button
+        variant="link"
         label={t('auth.createAccount.submit')}
         onPress={() => router.push('/create-account')}
+        style={styles.link}
       />
     </AuthFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { marginVertical: -spacing.tight },
+  trailingLink: { alignSelf: 'flex-end', marginTop: -spacing.card },
+});

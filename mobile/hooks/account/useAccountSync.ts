@@ -1,5 +1,5 @@
 import { getGetAccountQueryKey, useUpdateAccount } from '@jaras/api-client';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useAccount } from '@/context/AccountContext';
 import { useServerFrame } from '@/hooks/useServerFrame';
@@ -7,14 +7,21 @@ import { getLanguage } from '@/services/i18n';
 import { queryClient } from '@/services/queryClient';
 import { useIsOffline } from '@/stores/connectivity';
 
+import { useAccessSync } from './useAccessSync';
+
+export function refetchAccount(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: getGetAccountQueryKey() });
+}
+
 /** Saves the app's language on the server, which writes alerts and e-mails in it. */
 function useLanguageSync(): void {
   const isOffline = useIsOffline();
   const { mutate, isSuccess } = useUpdateAccount({
     mutation: { meta: { handlesError: true }, onSuccess: () => queryClient.invalidateQueries() },
   });
-  // Once per start, so that two phones in different languages do not overwrite each other forever.
-  const needsSync = useAccount().user.language !== getLanguage() && !isSuccess && !isOffline;
+  // Compared at start-up only, so that this phone does not undo a switch made on another.
+  const [differsAtStart] = useState(useAccount().user.language !== getLanguage());
+  const needsSync = differsAtStart && !isSuccess && !isOffline;
   useEffect(() => {
     if (needsSync) {
       mutate({ data: { language: getLanguage() } });
@@ -24,7 +31,6 @@ function useLanguageSync(): void {
 
 export function useAccountSync(): void {
   useLanguageSync();
-  useServerFrame('membership.updated', () => {
-    void queryClient.invalidateQueries({ queryKey: getGetAccountQueryKey() });
-  });
+  useAccessSync();
+  useServerFrame('membership.updated', refetchAccount);
 }

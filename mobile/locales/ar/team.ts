@@ -1,3 +1,81 @@
 import type { Arabic } from '../types';
 
-export const team: Arabic<'team'> = {};
+export const team: Arabic<'team'> = {
+  title: 'الفريق',
+  backToTeam: 'العودة إلى الفريق',
+  memberCount_zero: 'لا أعضاء',
+  memberCount_one: 'عضو واحد',
+  memberCount_two: 'عضوان',
+  memberCount_few: '{{count}} أعضاء',
+  memberCount_many: '{{count}} عضوًا',
+  memberCount_other: '{{count}} عضو',
+  pendingInvites: 'بانتظار الانضمام',
+  roles: { owner: 'المالك', staff: 'موظف' },
+  empty: {
+    title: 'أنت وحدك حتى الآن',
+    hint: 'ادعُ موظفيك لترنّ الطلبات على هواتفهم أيضًا.',
+  },
+  permissionsHeading: 'الصلاحيات',
+  noPermissions: 'بلا صلاحيات',
+  noPermissionsWarning: 'من دون صلاحيات يستطيع الموظف دخول المتجر فقط، ولا يستطيع العمل فيه.',
+  permissions: {
+    orders: { name: 'الطلبات', description: 'إدارة الطلبات والمحادثات، وفتح المتجر وإغلاقه' },
+    products: { name: 'المنتجات', description: 'تعديل المنتجات والأسعار والمخزون' },
+    settings: {
+      name: 'إعدادات المتجر',
+      description: 'تعديل الحالة وساعات العمل والتوصيل وبيانات المتجر',
+    },
+    finance: { name: 'المالية', description: 'عرض المبيعات والرصيد والفواتير' },
+    reviews: { name: 'التقييمات', description: 'قراءة التقييمات والرد عليها' },
+  },
+  member: {
+    title: 'عضو الفريق',
+    missingTitle: 'لم يعد من الموظفين',
+    missingHint: 'غادر هذا العضو المتجر أو تمت إزالته.',
+  },
+  removal: {
+    label: 'إزالة من الفريق',
+    title: 'إزالة {{name}}؟',
+    message: 'يتوقف دخول هذا العضو إلى المتجر فورًا، وتلزمه دعوة جديدة للعودة.',
+    confirm: 'إزالة',
+    done: 'تمت إزالة {{name}}',
+  },
+  transfer: {
+    label: 'نقل الملكية',
+    hint: 'يتولى المالك الجديد إدارة الفريق، وتبقى أنت موظفًا بكل الصلاحيات.',
+    heading: 'اختر المالك الجديد',
+    noCandidates: 'يجب أن ينضم المالك الجديد إلى الفريق أولًا.',
+    title: 'نقل ملكية {{store}} إلى {{name}}؟',
+    message: 'يستطيع المالك الجديد تغيير صلاحياتك أو إزالتك، وهو وحده من يعيد الملكية إليك.',
+    confirm: 'تأكيد النقل',
+    done: 'انتقلت الملكية إلى {{name}}',
+  },
+  newInvite: {
+    title: 'دعوة موظف',
+    hint: 'تحصل على رمز لشخص واحد، صالح لمدة 7 أيام. يمكنك تغيير الصلاحيات بعد انضمامه.',
+    submit: 'إنشاء رمز الدعوة',
+  },
+  invite: {
+    expiry: 'ينتهي {{time}}',
+    validity: 'صالح لمرة واحدة، وينتهي {{time}}.',
+    instructions:
+      'يفتح الموظف جرس ويضغط «لديّ رمز دعوة». وإن كان مسجّل الدخول فمن «الحساب» ثم «انضمام لمتجر».',
+    shareMessage:
+      'انضم إلى فريق {{store}} على جرس. افتح التطبيق واضغط «لديّ رمز دعوة» ثم أدخل:\n{{code}}',
+    shareFailed: 'تعذّرت المشاركة. انسخ الرمز وأرسله.',
+    recipient: 'بريد الموظف',
+    lastRecipient: 'آخر إرسال إلى {{email}}',
+    sendEmail: 'إرسال بالبريد',
+    emailSent: 'تم إرسال الدعوة',
+    missingTitle: 'هذه الدعوة لم تعد متاحة',
+    missingHint: 'انضم بها أحد الموظفين، أو انتهت مدتها، أو أُلغيت.',
+  },
+  revocation: {
+    label: 'إلغاء الدعوة',
+    title: 'إلغاء هذه الدعوة؟',
+    message: 'لن يستطيع أحد الانضمام بالرمز {{code}}.',
+    confirm: 'نعم، ألغِها',
+    cancel: 'الإبقاء عليها',
+    done: 'تم إلغاء الدعوة',
+  },
+};

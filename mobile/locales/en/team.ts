@@ -1,1 +1,75 @@
-export const team = {};
+export const team = {
+  title: 'Team',
+  backToTeam: 'Back to the team',
+  memberCount_one: '{{count}} member',
+  memberCount_other: '{{count}} members',
+  pendingInvites: 'Waiting to join',
+  roles: { owner: 'Owner', staff: 'Staff' },
+  empty: {
+    title: "It's just you so far",
+    hint: 'Invite your staff, so orders ring on their phones too.',
+  },
+  permissionsHeading: 'What they can do',
+  noPermissions: 'No permissions',
+  noPermissionsWarning: "With everything off, they can open the store but can't do any work in it.",
+  permissions: {
+    orders: { name: 'Orders', description: 'Handle orders and chats, open and close the store' },
+    products: { name: 'Products', description: 'Edit products, prices and stock' },
+    settings: {
+      name: 'Store settings',
+      description: 'Change status, hours, delivery and the store profile',
+    },
+    finance: { name: 'Finance', description: 'See sales, the balance and invoices' },
+    reviews: { name: 'Reviews', description: 'Read and reply to reviews' },
+  },
+  member: {
+    title: 'Team member',
+    missingTitle: 'No longer on the staff',
+    missingHint: 'They left the store or were removed.',
+  },
+  removal: {
+    label: 'Remove from team',
+    title: 'Remove {{name}}?',
+    message: "They lose access to the store right away. To come back, they'll need a new invite.",
+    confirm: 'Remove',
+    done: '{{name}} was removed',
+  },
+  transfer: {
+    label: 'Transfer ownership',
+    hint: 'The new owner manages the team. You stay on as staff, with every permission.',
+    heading: 'Choose the new owner',
+    noCandidates: 'The new owner has to join the team first.',
+    title: 'Make {{name}} the owner of {{store}}?',
+    message: 'They can then change your permissions or remove you. Only they can give it back.',
+    confirm: 'Transfer',
+    done: '{{name}} is now the owner',
+  },
+  newInvite: {
+    title: 'Invite someone',
+    hint: 'You get a code for one person, valid for 7 days. You can change what they can do after they join.',
+    submit: 'Create invite code',
+  },
+  invite: {
+    expiry: 'Expires {{time}}',
+    validity: 'Works once. Expires {{time}}.',
+    instructions:
+      'They open Jaras and tap “I have an invite code”. If they are signed in, it’s Account, then “Join a store”.',
+    shareMessage:
+      'Join the team at {{store}} on Jaras. Open the app, tap “I have an invite code” and enter:\n{{code}}',
+    shareFailed: "Couldn't share. Copy the code instead.",
+    recipient: 'Their e-mail',
+    lastRecipient: 'Last sent to {{email}}',
+    sendEmail: 'Send by e-mail',
+    emailSent: 'Invite sent',
+    missingTitle: 'This invite is closed',
+    missingHint: 'Someone joined with it, or it expired or was revoked.',
+  },
+  revocation: {
+    label: 'Revoke invite',
+    title: 'Revoke this invite?',
+    message: 'No one will be able to join with {{code}}.',
+    confirm: 'Revoke',
+    cancel: 'Keep it',
+    done: 'Invite revoked',
+  },
+};
