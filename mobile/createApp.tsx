@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type ComponentType, Suspense, use, useEffect } from 'react';
 
 import { type Adapters, setAdapters } from '@/adapters';
+import { CrashScreen } from '@/components/alerts/CrashScreen';
 import { observeDeviceState } from '@/services/deviceState';
 import { loadFonts } from '@/services/fonts';
 import { configureHttpClient } from '@/services/http';
@@ -26,11 +27,14 @@ export function createApp({ adapters, apiUrl }: AppOptions): ComponentType {
   setAdapters(adapters);
   configureHttpClient(apiUrl);
   observeDeviceState();
-  const restoration = restoreState();
+  const restoration = restoreState().catch((error: unknown) => ({ error }));
 
   function RestoredApp() {
-    use(restoration);
+    const failure = use(restoration);
     useEffect(() => SplashScreen.hide(), []);
+    if (failure) {
+      return <CrashScreen error={failure.error} />;
+    }
     return <ExpoRoot context={require.context('./app')} />;
   }
 

@@ -2,6 +2,9 @@ import { registerRootComponent } from 'expo';
 
 import { deviceAdapters } from '@/adapters/device';
 import { createApp } from '@/createApp';
+import { startCrashReporting } from '@/services/crashReporting';
+
+startCrashReporting(process.env.EXPO_PUBLIC_SENTRY_DSN);
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) {

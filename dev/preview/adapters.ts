@@ -1,9 +1,9 @@
 import type { Adapters } from '@/adapters';
 
+import { previewPush, previewSound } from './alerts';
 import { previewFiles } from './files';
 import { PreviewDateTimeDialog } from './PreviewDateTimeDialog';
 import { PreviewMap } from './PreviewMap';
-import { previewPush } from './push';
 import { PREVIEW_STORAGE_KEYS } from './storageKeys';
 
 export const previewAdapters: Adapters = {
@@ -14,6 +14,8 @@ export const previewAdapters: Adapters = {
   },
   files: previewFiles,
   push: previewPush,
+  sound: previewSound,
+  reportCrash: (error) => window.reportError(error),
   async applyLayoutDirection(isRtl) {
     const direction = isRtl ? 'rtl' : 'ltr';
     if (document.documentElement.dir !== direction) {

@@ -4,6 +4,7 @@ import type { DateTimeDialogProps } from './dateTimeDialog';
 import type { FileAdapter } from './files';
 import type { MapCanvasProps } from './map';
 import type { PushAdapter } from './push';
+import type { SoundAdapter } from './sound';
 import type { TokenStorage } from './tokenStorage';
 
 /** The platform features that only a phone can run. The entry point supplies them. */
@@ -11,6 +12,8 @@ export interface Adapters {
   tokenStorage: TokenStorage;
   files: FileAdapter;
   push: PushAdapter;
+  sound: SoundAdapter;
+  reportCrash: (error: unknown) => void;
   /** Sets the layout direction, restarting the app if the direction changes. */
   applyLayoutDirection: (isRtl: boolean) => Promise<void>;
   MapCanvas: ComponentType<MapCanvasProps>;

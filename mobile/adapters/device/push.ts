@@ -41,12 +41,13 @@ async function getForegroundBehavior({
 export const devicePush: PushAdapter = {
   async getPermission() {
     const ordersChannel = await createChannels();
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    const { granted, canAskAgain, status } = await Notifications.getPermissionsAsync();
     if (!granted) {
       return canAskAgain ? 'undetermined' : 'denied';
     }
-    // Android lets the user block one channel while the app's permission stays granted.
-    const isBlocked = ordersChannel?.importance === Notifications.AndroidImportance.NONE;
+    // Android can block one channel, or all of them, while the permission stays granted.
+    const isBlocked =
+      status === 'denied' || ordersChannel?.importance === Notifications.AndroidImportance.NONE;
     return isBlocked ? 'denied' : 'granted';
   },
 
@@ -58,6 +59,7 @@ export const devicePush: PushAdapter = {
   openSettings: () => Linking.openSettings(),
 
   async registerToken() {
+    await createChannels();
     const { data } = await Notifications.getDevicePushTokenAsync();
     return { token: data, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   },

@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NewOrderBanner } from '@/components/alerts/NewOrderBanner';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { colors } from '@/constants/theme';
@@ -13,10 +15,13 @@ interface ScreenProps extends ScreenHeaderProps {
 
 /** The frame of every signed-in screen: the header and the banners beneath it. */
 export function Screen({ offlineMessage, children, ...headerProps }: ScreenProps): ReactNode {
+  // The tabs share one new-order banner, above the tab bar.
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
   return (
     <View style={styles.screen}>
       <ScreenHeader {...headerProps} />
       <OfflineBanner message={offlineMessage} />
+      {!isTab && <NewOrderBanner />}
       {children}
     </View>
   );

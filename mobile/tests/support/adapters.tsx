@@ -25,6 +25,8 @@ export const testAdapters = {
     showLocalAlert: jest.fn(),
     dismissAllAlerts: jest.fn(),
   },
+  sound: { startAlarm: jest.fn(() => jest.fn()), playSound: jest.fn() },
+  reportCrash: jest.fn(),
   applyLayoutDirection: jest.fn(),
   MapCanvas: (props) => <View testID="map" {...props} />,
   DateTimeDialog: (props) => <View testID="date-time-dialog" {...props} />,

@@ -1,9 +1,11 @@
 import { type BottomTabNavigationOptions, Tabs } from 'expo-router/js-tabs';
 import { Fragment, type ReactNode } from 'react';
 
+import { NewOrderBanner } from '@/components/alerts/NewOrderBanner';
 import { TabBar } from '@/components/shell/TabBar';
 import { type Glyph, Icon } from '@/components/ui/Icon';
 import { useMembership } from '@/context/AccountContext';
+import { useUnansweredOrders } from '@/hooks/alerts/useUnansweredOrders';
 import { t } from '@/services/i18n';
 
 function createTabOptions(title: string, icon: Glyph): BottomTabNavigationOptions {
@@ -15,17 +17,27 @@ function createTabOptions(title: string, icon: Glyph): BottomTabNavigationOption
 
 export default function TabNavigator(): ReactNode {
   const { storeId, permissions } = useMembership();
+  const newOrderCount = useUnansweredOrders().filter((order) => order.storeId === storeId).length;
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
+      // Beneath the screen, the banner appears without moving a list that is being tapped.
+      tabBar={(props) => (
+        <>
+          <NewOrderBanner />
+          <TabBar {...props} />
+        </>
+      )}
       // Switching store resets each tab's filters, search text and open sheets.
       screenLayout={({ children }) => <Fragment key={storeId}>{children}</Fragment>}
     >
       <Tabs.Protected guard={permissions.includes('orders')}>
         <Tabs.Screen
           name="index"
-          options={createTabOptions(t('common.tabs.orders'), 'clipboard')}
+          options={{
+            ...createTabOptions(t('common.tabs.orders'), 'clipboard'),
+            tabBarBadge: newOrderCount,
+          }}
         />
       </Tabs.Protected>
       <Tabs.Protected guard={permissions.includes('products')}>
