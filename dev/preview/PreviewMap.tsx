@@ -1,8 +1,9 @@
 import { type MouseEvent, type ReactNode, useRef } from 'react';
 
-import type { Coordinate, MapCanvasProps } from '@/adapters/map';
+import type { Coordinate, MapCanvasProps, MapPoint } from '@/adapters/map';
 
 const VIEW_SIZE = 300;
+const MIN_DRAG_PIXELS = 4;
 const PIN_PATH = 'M0 0C-6-12-14-18-14-28a14 14 0 1 1 28 0C14-18 6-12 0 0z';
 const VERTEX_PATH = 'M-8 0a8 8 0 1 0 16 0a8 8 0 1 0-16 0';
 
@@ -10,6 +11,7 @@ const VERTEX_PATH = 'M-8 0a8 8 0 1 0 16 0a8 8 0 1 0-16 0';
 export function PreviewMap(props: MapCanvasProps): ReactNode {
   const { label, viewport, points = [], shapes = [], onPress } = props;
   const svgRef = useRef<SVGSVGElement>(null);
+  const pointerDownRef = useRef({ clientX: 0, clientY: 0 });
   const scale = VIEW_SIZE / viewport.spanDegrees;
 
   function projectCoordinate({ lat, lng }: Coordinate): string {
@@ -20,6 +22,15 @@ export function PreviewMap(props: MapCanvasProps): ReactNode {
     const screenToView = svgRef.current?.getScreenCTM()?.inverse();
     const { x, y } = new DOMPoint(clientX, clientY).matrixTransform(screenToView);
     return { lat: viewport.center.lat - y / scale, lng: viewport.center.lng + x / scale };
+  }
+
+  function releasePoint(point: MapPoint, event: MouseEvent): void {
+    const { clientX, clientY } = pointerDownRef.current;
+    if (Math.hypot(event.clientX - clientX, event.clientY - clientY) < MIN_DRAG_PIXELS) {
+      point.onPress?.();
+    } else {
+      point.onDragEnd?.(locateEvent(event));
+    }
   }
 
   return (
@@ -51,18 +62,21 @@ export function PreviewMap(props: MapCanvasProps): ReactNode {
           strokeWidth="2.5"
         />
       ))}
-      {points.map(({ id, coordinate, shape, color, onDragEnd }) => (
+      {points.map((point) => (
         <path
-          key={id}
-          data-testid={`map-point-${id}`}
-          d={shape === 'pin' ? PIN_PATH : VERTEX_PATH}
-          transform={`translate(${projectCoordinate(coordinate)})`}
-          fill={color}
+          key={point.id}
+          data-testid={`map-point-${point.id}`}
+          d={point.shape === 'pin' ? PIN_PATH : VERTEX_PATH}
+          transform={`translate(${projectCoordinate(point.coordinate)})`}
+          fill={point.color}
           stroke="white"
           strokeWidth="2"
           onClick={(event) => event.stopPropagation()}
-          onPointerDown={(event) => event.currentTarget.setPointerCapture(event.pointerId)}
-          onPointerUp={(event) => onDragEnd?.(locateEvent(event))}
+          onPointerDown={({ currentTarget, pointerId, clientX, clientY }) => {
+            currentTarget.setPointerCapture(pointerId);
+            pointerDownRef.current = { clientX, clientY };
+          }}
+          onPointerUp={(event) => releasePoint(point, event)}
         />
       ))}
     </svg>

@@ -15,7 +15,8 @@ export interface MapPoint {
   coordinate: Coordinate;
   shape: 'pin' | 'vertex';
   color: string;
-  /** Makes the point draggable. */
+  onPress?: () => void;
+  /** Makes the point draggable. On a phone, a drag starts with a long press. */
   onDragEnd?: (coordinate: Coordinate) => void;
 }
 

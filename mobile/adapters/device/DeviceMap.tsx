@@ -16,13 +16,17 @@ function toCoordinate({ latitude, longitude }: LatLng): Coordinate {
   return { lat: latitude, lng: longitude };
 }
 
+function isLine(shape: MapShape): boolean {
+  return shape.coordinates.length < 3;
+}
+
 function ShapeOverlay({ shape }: { shape: MapShape }): ReactNode {
   const outline = {
     coordinates: shape.coordinates.map(toLatLng),
     strokeColor: shape.color,
     strokeWidth: 3,
   };
-  return shape.coordinates.length < 3 ? (
+  return isLine(shape) ? (
     <Polyline {...outline} zIndex={1} />
   ) : (
     <Polygon {...outline} fillColor={shape.color + FILL_ALPHA} />
@@ -38,6 +42,7 @@ function PointMarker({ point }: { point: MapPoint }): ReactNode {
       pinColor={point.color}
       anchor={isVertex ? CENTER_ANCHOR : undefined}
       stopPropagation
+      onPress={() => point.onPress?.()}
       draggable={point.onDragEnd !== undefined}
       onDragEnd={(event) => point.onDragEnd?.(toCoordinate(event.nativeEvent.coordinate))}
     >
@@ -48,6 +53,20 @@ function PointMarker({ point }: { point: MapPoint }): ReactNode {
       ) : null}
     </Marker>
   );
+}
+
+/**
+ * React keys for the shapes followed by the points. On Android, react-native-maps overwrites its
+ * record of the child at an insertion index (`safeAddFeature`), and later removes the wrong one.
+ * Each key therefore lists the native kinds up to its child: a change of kind remounts every later
+ * child, so children are only ever appended.
+ */
+function createChildKeys(shapes: MapShape[], points: MapPoint[]): string[] {
+  const kinds = [
+    ...shapes.map((shape) => (isLine(shape) ? 'line' : 'polygon')),
+    ...points.map((point) => point.shape),
+  ];
+  return kinds.map((_, index) => kinds.slice(0, index + 1).join());
 }
 
 export function DeviceMap({
@@ -68,9 +87,15 @@ export function DeviceMap({
     }),
     [center.lat, center.lng, spanDegrees],
   );
+  const shownRegionRef = useRef(region);
   useEffect(() => {
-    mapRef.current?.animateToRegion(region);
+    // `initialRegion` covers the first region: unlike an animation, it waits for the map's layout.
+    if (region !== shownRegionRef.current) {
+      shownRegionRef.current = region;
+      mapRef.current?.animateToRegion(region);
+    }
   }, [region]);
+  const childKeys = createChildKeys(shapes, points);
 
   return (
     <MapView
@@ -93,12 +118,11 @@ export function DeviceMap({
       // Google Maps reports a tap on a place label here and not through `onPress`.
       onPoiClick={({ nativeEvent }) => onPress?.(toCoordinate(nativeEvent.coordinate))}
     >
-      {shapes.map((shape) => (
-        <ShapeOverlay key={shape.id} shape={shape} />
+      {shapes.map((shape, index) => (
+        <ShapeOverlay key={childKeys[index]} shape={shape} />
       ))}
-      {points.map((point) => (
-        // Android applies `pinColor` only when a marker mounts.
-        <PointMarker key={point.id + point.color} point={point} />
+      {points.map((point, index) => (
+        <PointMarker key={childKeys[shapes.length + index]} point={point} />
       ))}
     </MapView>
   );

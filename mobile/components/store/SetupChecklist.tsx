@@ -18,6 +18,7 @@ const STEP_LINKS: Record<SetupStep['name'], { icon: Glyph; href: Href }> = {
   hours: { icon: 'clock', href: '/settings/hours' },
   product: { icon: 'package', href: '/catalog/new' },
   zone: { icon: 'map', href: '/settings/zones' },
+  alerts: { icon: 'bell', href: '/account/alerts' },
 };
 
 function SetupStepRow({ name, isDone }: SetupStep): ReactNode {

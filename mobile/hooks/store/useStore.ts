@@ -1,6 +1,5 @@
 import {
   getGetAccountQueryKey,
-  getGetSetupProgressQueryKey,
   getGetStoreQueryKey,
   getGetStoreQueryOptions,
   type RequestFailure,
@@ -20,28 +19,27 @@ import { useServerFrame } from '@/hooks/useServerFrame';
 import { queryClient } from '@/services/queryClient';
 import { PERSISTED_QUERY } from '@/services/queryPersistence';
 
+import { refetchSetupProgress } from './useSetupProgress';
+
 /** The account holds a copy of each store's name, logo, currency and time zone. */
 function refetchAccount(): void {
   void queryClient.invalidateQueries({ queryKey: getGetAccountQueryKey() });
-}
-
-function refetchSetupProgress({ storeId }: { storeId: string }): void {
-  void queryClient.invalidateQueries({ queryKey: getGetSetupProgressQueryKey(storeId) });
 }
 
 export function useStore(): UseQueryResult<StoreRead> {
   return useQuery({ ...getGetStoreQueryOptions(useMembership().storeId), ...PERSISTED_QUERY });
 }
 
+export async function saveStoreChanges(storeId: string, changes: StoreUpdate): Promise<StoreRead> {
+  const store = await updateStore(storeId, changes);
+  queryClient.setQueryData(getGetStoreQueryKey(storeId), store);
+  refetchAccount();
+  return store;
+}
+
 export function useStoreUpdate(): UseMutationResult<StoreRead, RequestFailure, StoreUpdate> {
   const { storeId } = useMembership();
-  return useMutation({
-    mutationFn: (changes) => updateStore(storeId, changes),
-    onSuccess(store) {
-      queryClient.setQueryData(getGetStoreQueryKey(store.id), store);
-      refetchAccount();
-    },
-  });
+  return useMutation({ mutationFn: (changes) => saveStoreChanges(storeId, changes) });
 }
 
 export function useStoreSync(): void {

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/shell/Screen';
+import { FulfilmentForm } from '@/components/store/FulfilmentForm';
+import { StoreSettingsScreen } from '@/components/store/StoreSettingsScreen';
+import { t } from '@/services/i18n';
 
-export default function UnbuiltScreen(): ReactNode {
-  return <Screen title="settings/fulfilment">{null}</Screen>;
+export default function FulfilmentScreen(): ReactNode {
+  return (
+    <StoreSettingsScreen title={t('store.fulfilment.title')}>
+      {(store) => <FulfilmentForm store={store} />}
+    </StoreSettingsScreen>
+  );
 }

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/shell/Screen';
+import { ProfileForm } from '@/components/store/ProfileForm';
+import { StoreSettingsScreen } from '@/components/store/StoreSettingsScreen';
+import { t } from '@/services/i18n';
 
-export default function UnbuiltScreen(): ReactNode {
-  return <Screen title="settings/profile">{null}</Screen>;
+export default function StoreProfileScreen(): ReactNode {
+  return (
+    <StoreSettingsScreen title={t('store.profile.title')}>
+      {(store) => <ProfileForm store={store} />}
+    </StoreSettingsScreen>
+  );
 }

@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { AppText } from '@/components/ui/AppText';
+import { NavigationRow } from '@/components/ui/NavigationRow';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { colors } from '@/constants/theme';
+import { useAccount } from '@/context/AccountContext';
+import { useStoreCreation } from '@/hooks/store/useStoreCreation';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { t } from '@/services/i18n';
+import { showErrorMessage, showSuccessMessage } from '@/stores/snackbar';
+import { getNewStoreValues, storeDetailsSchema } from '@/utils/store/detailsForm';
+import { getCurrencyName, getTimeZoneCity, suggestCurrency } from '@/utils/store/regions';
+
+import { RegionFields } from './RegionFields';
+import { StoreDetailsFields } from './StoreDetailsFields';
+import { SubmitButton } from './SubmitButton';
+
+export function CreateStoreForm(): ReactNode {
+  const { activeMembership } = useAccount();
+  const creation = useStoreCreation();
+  const form = useForm({
+    resolver: zodResolver(storeDetailsSchema),
+    defaultValues: getNewStoreValues(),
+  });
+  const [timeZoneId, currency] = useWatch({
+    control: form.control,
+    name: ['timezone', 'currency'],
+  });
+  useDiscardGuard(form.formState.isDirty && !creation.isSuccess);
+
+  // The tabs' route guard admits the user only after the account with the new store has rendered.
+  const isNewStoreActive = creation.isSuccess && activeMembership?.storeId === creation.data.id;
+  useEffect(() => {
+    if (isNewStoreActive) {
+      showSuccessMessage(t('store.create.created'));
+      router.dismissTo('/');
+    }
+  }, [isNewStoreActive]);
+
+  function updateDefaultCurrency(selectedTimeZoneId: string): void {
+    if (!form.getFieldState('currency').isTouched) {
+      form.setValue('currency', suggestCurrency(selectedTimeZoneId, currency), {
+        shouldValidate: true,
+      });
+    }
+  }
+
+  const submitForm = form.handleSubmit(
+    (details) => creation.mutate(details),
+    // These fields take no focus, so their inline error can be off screen.
+    ({ category, pin, timezone, currency: currencyError }) => {
+      if (category ?? pin ?? timezone ?? currencyError) {
+        showErrorMessage(pin?.message ?? t('store.create.incomplete'));
+      }
+    },
+  );
+  const footer = (
+    <>
+      {timeZoneId !== '' && currency !== '' && (
+        <AppText variant="meta" color={colors.textMuted} isCentered numberOfLines={1}>
+          {t('store.create.regionSummary', {
+            city: getTimeZoneCity(timeZoneId),
+            currency: getCurrencyName(currency),
+          })}
+        </AppText>
+      )}
+      <SubmitButton
+        label={t('store.create.submit')}
+        isLoading={creation.isPending || creation.isSuccess}
+        onPress={submitForm}
+      />
+    </>
+  );
+  return (
+    <ScrollBody footer={footer}>
+      {!activeMembership && (
+        <NavigationRow
+          icon="users"
+          tone="purple"
+          title={t('store.create.join')}
+          subtitle={t('store.create.joinHint')}
+          onPress={() => router.push('/join-store')}
+        />
+      )}
+      <StoreDetailsFields form={form} />
+      <RegionFields form={form} onTimeZoneChange={updateDefaultCurrency} />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,32 @@
+import type { StoreRead } from '@jaras/api-client';
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/shell/Screen';
+import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
+import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useStore } from '@/hooks/store/useStore';
+import { t } from '@/services/i18n';
+
+interface StoreSettingsScreenProps extends ScreenHeaderProps {
+  children: (store: StoreRead) => ReactNode;
+}
+
+/** A screen whose content needs the loaded store. */
+export function StoreSettingsScreen({
+  children,
+  ...headerProps
+}: StoreSettingsScreenProps): ReactNode {
+  const storeQuery = useStore();
+  return (
+    <Screen {...headerProps} offlineMessage={t('store.offline')}>
+      {storeQuery.data ? (
+        children(storeQuery.data)
+      ) : (
+        <ScrollBody>
+          <QueryPlaceholder query={storeQuery} />
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Dispatch, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { spacing } from '@/constants/theme';
+import { t } from '@/services/i18n';
+import type { Drawing, DrawingAction } from '@/utils/zones/drawing';
+
+interface DrawingToolbarProps {
+  drawing: Drawing;
+  dispatch: Dispatch<DrawingAction>;
+}
+
+export function DrawingToolbar({ drawing, dispatch }: DrawingToolbarProps): ReactNode {
+  const hasSelection = drawing.selectedIndex !== undefined;
+  return (
+    <View style={styles.toolbar}>
+      <Button
+        variant="outline"
+        icon="corner-up-left"
+        label={t('common.undo')}
+        isDisabled={!drawing.previous}
+        onPress={() => dispatch({ type: 'undo' })}
+        style={styles.button}
+      />
+      <Button
+        variant={hasSelection ? 'dangerOutline' : 'outline'}
+        icon={hasSelection ? 'minus-circle' : 'x'}
+        label={t(hasSelection ? 'zones.editor.removeVertex' : 'zones.editor.clear')}
+        isDisabled={drawing.vertices.length === 0}
+        onPress={() => dispatch({ type: hasSelection ? 'removeSelected' : 'clear' })}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', gap: spacing.tight },
+  button: { flex: 1 },
+});

@@ -1,0 +1,111 @@
+import type { StoreRead, ZoneRead } from '@jaras/api-client';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getAdapters } from '@/adapters';
+import type { Coordinate } from '@/adapters/map';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { colors } from '@/constants/theme';
+import { t } from '@/services/i18n';
+import { useIsOffline } from '@/stores/connectivity';
+import { createStorePoint } from '@/utils/store/pin';
+import { createZoneShapes, fitViewport, getZoneColor } from '@/utils/zones/mapLayers';
+
+import { DeliveryQuoteResult } from './DeliveryQuoteResult';
+import { ZoneRow } from './ZoneRow';
+
+interface ZoneOverviewProps {
+  store: StoreRead;
+  zones: ZoneRead[];
+}
+
+interface OverviewState {
+  mode: 'list' | 'check';
+  checkedPoint?: Coordinate;
+}
+
+/** The map of all zones, above their list or the result of checking a point. */
+export function ZoneOverview({ store, zones }: ZoneOverviewProps): ReactNode {
+  const { MapCanvas } = getAdapters();
+  const isOffline = useIsOffline();
+  const [{ mode, checkedPoint }, setState] = useState<OverviewState>({ mode: 'list' });
+  const isChecking = mode === 'check' && zones.length > 0;
+  const shapes = createZoneShapes(zones);
+  const points = [createStorePoint(store)];
+  if (checkedPoint) {
+    points.push({
+      id: 'checked',
+      label: t('zones.check.point'),
+      coordinate: checkedPoint,
+      shape: 'pin',
+      color: colors.hero,
+    });
+  }
+
+  const addButton = (
+    <Button
+      size="main"
+      icon="plus"
+      label={t('zones.add')}
+      isDisabled={isOffline}
+      onPress={() => router.push('/settings/zones/new')}
+    />
+  );
+  return (
+    <>
+      <View style={isChecking ? styles.largeMap : styles.map}>
+        <MapCanvas
+          label={t('zones.map')}
+          viewport={fitViewport([store, ...shapes.flatMap((shape) => shape.coordinates)])}
+          shapes={shapes}
+          points={points}
+          onPress={isChecking ? (point) => setState({ mode, checkedPoint: point }) : undefined}
+        />
+      </View>
+      <ScrollBody footer={!isChecking && addButton}>
+        {zones.length > 0 && (
+          <SegmentedControl
+            label={t('zones.title')}
+            segments={[
+              { value: 'list', label: t('zones.list') },
+              { value: 'check', label: t('zones.check.title') },
+            ]}
+            value={mode}
+            onChange={(selectedMode) => setState({ mode: selectedMode })}
+          />
+        )}
+        {isChecking && (
+          <View aria-live="polite">
+            {checkedPoint ? (
+              <DeliveryQuoteResult point={checkedPoint} />
+            ) : (
+              <Notice tone="neutral" icon="crosshair" message={t('zones.check.hint')} />
+            )}
+          </View>
+        )}
+        {!store.selfDeliveryEnabled && (
+          <Notice
+            tone="amber"
+            icon="alert-triangle"
+            message={t('zones.deliveryOff')}
+            onPress={() => router.push('/settings/fulfilment')}
+          />
+        )}
+        {zones.length === 0 && (
+          <EmptyState icon="map" title={t('zones.empty.title')} hint={t('zones.empty.hint')} />
+        )}
+        {!isChecking &&
+          zones.map((zone, index) => (
+            <ZoneRow key={zone.id} store={store} zone={zone} color={getZoneColor(index)} />
+          ))}
+      </ScrollBody>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ map: { flex: 0.8 }, largeMap: { flex: 2.4 } });
