@@ -10,11 +10,11 @@ from jaras_dev.demo import DEMO_PASSWORD, OWNER_EMAIL, STAFF_EMAIL
 from jaras_dev.seed.runner import seed_database
 from jaras_dev.server import (
     create_scratch_settings,
-    exit_on_termination_signals,
     open_listener,
     run_dev_server,
     run_scratch_server,
 )
+from jaras_dev.signals import exit_on_termination_signals
 from jaras_dev.simulator.commands import customer_cli
 
 LOOPBACK_HOST = "127.0.0.1"

@@ -2,9 +2,7 @@
 
 import logging
 import shutil
-import signal
 import socket
-import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 
@@ -70,19 +68,6 @@ def open_listener(host: str, port: int) -> socket.socket:
         ) from None
     listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     return listener
-
-
-def exit_on_termination_signals() -> None:
-    """Turn the first SIGINT or SIGTERM into a normal exit, so that `finally` blocks complete."""
-    signal_numbers = (signal.SIGINT, signal.SIGTERM)
-
-    def handle_signal(*_arguments: object) -> None:
-        for signal_number in signal_numbers:
-            signal.signal(signal_number, signal.SIG_IGN)
-        sys.exit()
-
-    for signal_number in signal_numbers:
-        signal.signal(signal_number, handle_signal)
 
 
 def _serve_app(app: FastAPI, listener: socket.socket) -> None:

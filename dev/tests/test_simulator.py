@@ -1,12 +1,14 @@
 import re
 from decimal import Decimal
 from itertools import pairwise
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
 
 from jaras_dev.demo import DEMO_PASSWORD, DEMO_STORE_ID, STAFF_EMAIL
 from jaras_dev.seed.uploads import PICTURE_DIRECTORY
+from jaras_dev.simulator.client import ServerUnavailableError
 from jaras_dev.simulator.traffic import MAX_NEW_ORDER_COUNT, TrafficGenerator
 
 STORE_PATH = f"/stores/{DEMO_STORE_ID}"
@@ -91,3 +93,14 @@ def test_traffic_stops_at_three_new_orders(run_customer, client, owner):
         traffic.place_next_order()
 
     assert owner.get(f"{STORE_PATH}/order-counts")["new"] == MAX_NEW_ORDER_COUNT
+
+
+def test_traffic_resumes_after_a_server_outage(client, monkeypatch, capsys):
+    traffic = TrafficGenerator(client, DEMO_STORE_ID, STAFF_EMAIL, DEMO_PASSWORD)
+    outcomes = [ServerUnavailableError(), ServerUnavailableError(), "Order #1", InterruptedError()]
+    monkeypatch.setattr(traffic, "place_next_order", Mock(side_effect=outcomes))
+
+    with pytest.raises(InterruptedError):
+        traffic.run_until_refused(mean_interval_seconds=0)
+
+    assert capsys.readouterr().out.splitlines() == ["Waiting for the server", "Order #1"]

@@ -8,6 +8,7 @@ import typer
 
 from jaras_dev.customers import ADDRESSES, CUSTOMERS, Address
 from jaras_dev.demo import DEMO_PASSWORD, DEMO_STORE_ID, STAFF_EMAIL
+from jaras_dev.signals import exit_on_termination_signals
 from jaras_dev.simulator.client import ApiClient, JsonObject, open_api_client
 from jaras_dev.simulator.formatting import (
     format_message,
@@ -157,6 +158,7 @@ def generate_traffic(
     api_url: str = DEFAULT_API_URL,
 ) -> None:
     """Place an order now and then, while fewer than three are waiting."""
+    exit_on_termination_signals()
     with open_api_client(api_url) as client:
         TrafficGenerator(client, store_id, email, password).run_until_refused(interval)
 
