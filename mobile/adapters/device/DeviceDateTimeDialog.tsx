@@ -58,6 +58,8 @@ function AndroidDialog(props: DateTimeDialogProps): ReactNode {
       is24Hour: false,
       onValueChange: (_event, date) => onConfirm(serializeValue(mode, date)),
       onDismiss: onCancel,
+      // Otherwise a failure to open leaves this mounted, and the field can never open it again.
+      onError: onCancel,
     }),
   );
   useEffect(() => {

@@ -1,6 +1,5 @@
 import {
   type AvailabilityRead,
-  getGetAvailabilityQueryKey,
   getGetAvailabilityQueryOptions,
   getGetStoreQueryKey,
   type RequestFailure,
@@ -24,9 +23,7 @@ import { showSuccessMessage } from '@/stores/snackbar';
 import { applyElapsedChanges, type Availability, getExpiryTimes } from '@/utils/hours/availability';
 import { summarizeAvailability } from '@/utils/hours/availabilityText';
 
-export function refetchAvailability(storeId: string): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: getGetAvailabilityQueryKey(storeId) });
-}
+import { refetchSchedule } from './refetchSchedule';
 
 export function useAvailability(): UseQueryResult<AvailabilityRead> {
   const { storeId } = useMembership();
@@ -57,7 +54,7 @@ export function useStatusUpdate(): UseMutationResult<StoreRead, RequestFailure, 
     mutationFn: (change) => setStoreStatus(storeId, change),
     async onSuccess(store) {
       queryClient.setQueryData(getGetStoreQueryKey(store.id), store);
-      await refetchAvailability(store.id);
+      await refetchSchedule(store.id);
       showSuccessMessage(t('hours.status.saved', { status: t(`hours.status.${store.status}`) }));
     },
   });

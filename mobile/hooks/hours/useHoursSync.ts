@@ -1,19 +1,13 @@
-import {
-  type AvailabilityRead,
-  getGetAvailabilityQueryOptions,
-  getGetWeeklyHoursQueryKey,
-  getListSpecialHoursQueryKey,
-} from '@jaras/api-client';
+import { type AvailabilityRead, getGetAvailabilityQueryOptions } from '@jaras/api-client';
 import { useQuery } from '@tanstack/react-query';
 
 import { useAccount } from '@/context/AccountContext';
 import { useServerFrame } from '@/hooks/useServerFrame';
-import { queryClient } from '@/services/queryClient';
 import { PERSISTED_POLLED_QUERY } from '@/services/queryPersistence';
 import { getServerTime } from '@/services/serverClock';
 import { getExpiryTimes } from '@/utils/hours/availability';
 
-import { refetchAvailability } from './useAvailability';
+import { refetchSchedule } from './refetchSchedule';
 
 // Spaces the retries while the cached response is stale and the refetch fails.
 const MIN_REFETCH_DELAY_MS = 3000;
@@ -39,9 +33,5 @@ function useScheduledRefetch(): void {
 
 export function useHoursSync(): void {
   useScheduledRefetch();
-  useServerFrame('store.updated', ({ storeId }) => {
-    void refetchAvailability(storeId);
-    void queryClient.invalidateQueries({ queryKey: getGetWeeklyHoursQueryKey(storeId) });
-    void queryClient.invalidateQueries({ queryKey: getListSpecialHoursQueryKey(storeId) });
-  });
+  useServerFrame('store.updated', ({ storeId }) => void refetchSchedule(storeId));
 }

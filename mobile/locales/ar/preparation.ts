@@ -1,3 +1,40 @@
 import type { Arabic } from '../types';
 
-export const preparation: Arabic<'preparation'> = {};
+export const preparation: Arabic<'preparation'> = {
+  title: 'وقت التحضير',
+  minuteUnit_zero: 'دقيقة',
+  minuteUnit_one: 'دقيقة',
+  minuteUnit_two: 'دقيقة',
+  minuteUnit_few: 'دقائق',
+  minuteUnit_many: 'دقيقة',
+  minuteUnit_other: 'دقيقة',
+  usual: { label: 'الوقت المعتاد', hint: 'يقترحه جرس إلى أن يتعلّم من طلباتك' },
+  busyExtra: { label: 'زيادة عند الانشغال', hint: 'تُضاف إلى الوقت المقترح' },
+  autoReject: {
+    label: 'الرفض التلقائي',
+    hint: 'يرفض الطلب الذي لا يرد عليه أحد',
+    timeout: 'الرفض بعد',
+    timeoutHint: 'من لحظة وصول الطلب',
+    warning: 'ينطبق هذا أيضًا على الطلبات التي تنتظر الآن.',
+    confirmTitle: 'رفض الطلبات بعد {{duration}}؟',
+    confirmMessage: 'أي طلب جديد انتظر أكثر من {{duration}} سيُرفض فور الحفظ.',
+    confirm: 'حفظ وتطبيق',
+  },
+  stats: {
+    title: 'آخر 14 يومًا',
+    onTime: 'في الموعد',
+    onTimeShare: '{{share}} في الموعد',
+    averagePromisedMinutes: 'الموعود',
+    averageActualMinutes: 'الفعلي',
+    noOrders: 'لا طلبات',
+    orders_zero: 'لا طلبات',
+    orders_one: 'طلب واحد',
+    orders_two: 'طلبان',
+    orders_few: '{{count}} طلبات',
+    orders_many: '{{count}} طلبًا',
+    orders_other: '{{count}} طلب',
+    slowestHours: 'أبطأ الساعات',
+    emptyTitle: 'لا توجد بيانات بعد',
+    emptyHint: 'بعد تجهيز طلباتك ترى هنا الوقت الذي وعدت به والوقت الفعلي.',
+  },
+};

@@ -47,3 +47,10 @@ export function summarizeAvailability(availability: Availability, timeZone: stri
     ? t(`hours.availability.until.${status}`, { time: formatEndTime(endsAt, timeZone) })
     : t(`hours.availability.untilChanged.${status}`);
 }
+
+/** Names what decides the availability now: the status, special hours or the weekly hours. */
+export function explainAvailability({ isOpen, status, specialHoursName }: Availability): string {
+  if (status === 'closed') return t('hours.reasons.statusClosed');
+  if (specialHoursName) return t('hours.reasons.specialHours', { name: specialHoursName });
+  return t(isOpen ? `hours.reasons.${status}` : 'hours.reasons.outsideHours');
+}

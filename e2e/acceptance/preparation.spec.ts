@@ -1,0 +1,32 @@
+import * as api from '@jaras/api-client';
+
+import { createCustomer, createOwner, submitOrder } from '../support/actors';
+import { expect, test } from '../support/fixtures';
+
+test('the usual and busy minutes change the suggestion', async ({ openApp }) => {
+  const owner = await createOwner();
+  await api.setStoreStatus(owner.storeId, { status: 'busy' }, owner.request);
+  const page = await openApp(owner, '/settings/preparation');
+
+  await page.getByRole('button', { name: 'Increase Usual time' }).click();
+  await page.getByRole('button', { name: 'Increase Extra while busy' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText('Saved')).toBeVisible();
+  const { small } = await api.getPrepSuggestions(owner.storeId, owner.request);
+  expect(small).toMatchObject({ baseMinutes: 20, busyMinutes: 20, minutes: 40 });
+});
+
+test('automatic rejection applies to an order that is already waiting', async ({ openApp }) => {
+  const owner = await createOwner();
+  const { id, createdAt } = await submitOrder(await createCustomer(), owner);
+  const page = await openApp(owner, '/settings/preparation');
+
+  await page.getByRole('switch', { name: 'Reject unanswered orders' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Save and apply' }).click();
+
+  await expect(page.getByText('Saved')).toBeVisible();
+  const { autoRejectAt } = await api.getOrder(id, owner.request);
+  expect(Date.parse(autoRejectAt!) - Date.parse(createdAt)).toBe(20 * 60 * 1000);
+});

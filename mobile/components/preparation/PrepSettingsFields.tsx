@@ -1,0 +1,100 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Stepper } from '@/components/ui/Stepper';
+import { ToggleRow } from '@/components/ui/Toggle';
+import { colors } from '@/constants/theme';
+import type { PrepSettings } from '@/hooks/preparation/usePrepSettingsForm';
+import { t } from '@/services/i18n';
+
+const STEP_MINUTES = 5;
+const DEFAULT_AUTO_REJECT_MINUTES = 20;
+
+type MinutesRowProps = Omit<ComponentProps<typeof Stepper>, 'children'> & { hint: string };
+
+function MinutesRow({ hint, ...stepperProps }: MinutesRowProps): ReactNode {
+  const { label, value } = stepperProps;
+  const stepper = (
+    <Stepper {...stepperProps} step={STEP_MINUTES}>
+      <AppText variant="headline" isTabular aria-label={`${label}: ${value}`}>
+        {value}
+      </AppText>
+      <AppText variant="caption" color={colors.textMuted}>
+        {t('preparation.minuteUnit', { count: value })}
+      </AppText>
+    </Stepper>
+  );
+  return <ListRow title={label} subtitle={hint} trailing={stepper} />;
+}
+
+interface PrepSettingsFieldsProps {
+  settings: PrepSettings;
+  isDisabled: boolean;
+  onEdit: (edit: Partial<PrepSettings>) => void;
+}
+
+export function PrepSettingsFields({
+  settings,
+  isDisabled,
+  onEdit,
+}: PrepSettingsFieldsProps): ReactNode {
+  return (
+    <>
+      <Card>
+        <MinutesRow
+          label={t('preparation.usual.label')}
+          hint={t('preparation.usual.hint')}
+          value={settings.defaultPrepMinutes}
+          min={5}
+          max={120}
+          isDisabled={isDisabled}
+          onChange={(defaultPrepMinutes) => onEdit({ defaultPrepMinutes })}
+        />
+        <Divider />
+        <MinutesRow
+          label={t('preparation.busyExtra.label')}
+          hint={t('preparation.busyExtra.hint')}
+          value={settings.busyExtraMinutes}
+          min={0}
+          max={120}
+          isDisabled={isDisabled}
+          onChange={(busyExtraMinutes) => onEdit({ busyExtraMinutes })}
+        />
+      </Card>
+      <Card>
+        <ToggleRow
+          label={t('preparation.autoReject.label')}
+          hint={t('preparation.autoReject.hint')}
+          value={settings.autoRejectMinutes !== null}
+          isDisabled={isDisabled}
+          onChange={(isOn) =>
+            onEdit({ autoRejectMinutes: isOn ? DEFAULT_AUTO_REJECT_MINUTES : null })
+          }
+        />
+        {settings.autoRejectMinutes !== null && (
+          <>
+            <Divider />
+            <MinutesRow
+              label={t('preparation.autoReject.timeout')}
+              hint={t('preparation.autoReject.timeoutHint')}
+              value={settings.autoRejectMinutes}
+              min={10}
+              max={60}
+              isDisabled={isDisabled}
+              onChange={(autoRejectMinutes) => onEdit({ autoRejectMinutes })}
+            />
+            <Notice
+              tone="amber"
+              icon="alert-triangle"
+              message={t('preparation.autoReject.warning')}
+            />
+          </>
+        )}
+      </Card>
+    </>
+  );
+}

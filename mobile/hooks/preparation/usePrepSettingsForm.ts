@@ -1,0 +1,67 @@
+import type { StoreRead } from '@jaras/api-client';
+import { useState } from 'react';
+
+import { useStoreUpdate } from '@/hooks/store/useStore';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { t } from '@/services/i18n';
+import { requestConfirmation } from '@/stores/confirmation';
+import { showSuccessMessage } from '@/stores/snackbar';
+import { pickChanges } from '@/utils/store/changes';
+
+export type PrepSettings = Pick<
+  StoreRead,
+  'defaultPrepMinutes' | 'busyExtraMinutes' | 'autoRejectMinutes'
+>;
+
+interface PrepSettingsForm {
+  settings: PrepSettings;
+  hasChanges: boolean;
+  isSaving: boolean;
+  editSettings: (edit: Partial<PrepSettings>) => void;
+  saveChanges: () => Promise<void>;
+}
+
+function confirmAutoRejection(minutes: number): Promise<boolean> {
+  const duration = t('common.time.minutes', { count: minutes });
+  return requestConfirmation({
+    title: t('preparation.autoReject.confirmTitle', { duration }),
+    message: t('preparation.autoReject.confirmMessage', { duration }),
+    confirmLabel: t('preparation.autoReject.confirm'),
+    isDestructive: true,
+  });
+}
+
+/** Holds only the edited fields, so the others follow `store` and a save never reverts them. */
+export function usePrepSettingsForm(store: PrepSettings): PrepSettingsForm {
+  const storeUpdate = useStoreUpdate();
+  const [changes, setChanges] = useState<Partial<PrepSettings>>({});
+  const hasChanges = Object.keys(changes).length > 0;
+  useDiscardGuard(hasChanges);
+
+  function editSettings(edit: Partial<PrepSettings>): void {
+    setChanges(pickChanges({ ...changes, ...edit }, store));
+  }
+
+  async function saveChanges(): Promise<void> {
+    const { autoRejectMinutes } = changes;
+    const rejectsSooner =
+      autoRejectMinutes && autoRejectMinutes < (store.autoRejectMinutes ?? Infinity);
+    if (rejectsSooner && !(await confirmAutoRejection(autoRejectMinutes))) {
+      return;
+    }
+    storeUpdate.mutate(changes, {
+      onSuccess() {
+        setChanges({});
+        showSuccessMessage(t('common.saved'));
+      },
+    });
+  }
+
+  return {
+    settings: { ...store, ...changes },
+    hasChanges,
+    isSaving: storeUpdate.isPending,
+    editSettings,
+    saveChanges,
+  };
+}
