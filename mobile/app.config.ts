@@ -5,6 +5,44 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.jaras.merchant';
 const NAVY = '#0D1B2A';
+const AMBER = '#F5A623';
+
+type PrivacyManifest = NonNullable<NonNullable<ExpoConfig['ios']>['privacyManifests']>;
+
+const LINKED_DATA_TYPES = [
+  'Name',
+  'EmailAddress',
+  'PhoneNumber',
+  'PhysicalAddress',
+  'PreciseLocation',
+  'PhotosorVideos',
+  'EmailsOrTextMessages',
+  'OtherUserContent',
+  'UserID',
+  'DeviceID',
+];
+const UNLINKED_DATA_TYPES = ['CrashData'];
+// Apple's reason codes for the APIs that React Native, AsyncStorage and the Expo modules call.
+const REASON_CODES_BY_API = {
+  UserDefaults: 'CA92.1',
+  FileTimestamp: 'C617.1',
+  SystemBootTime: '35F9.1',
+  DiskSpace: 'E174.1',
+};
+
+const privacyManifests: PrivacyManifest = {
+  NSPrivacyTracking: false,
+  NSPrivacyCollectedDataTypes: [...LINKED_DATA_TYPES, ...UNLINKED_DATA_TYPES].map((dataType) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+    NSPrivacyCollectedDataTypeLinked: LINKED_DATA_TYPES.includes(dataType),
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  })),
+  NSPrivacyAccessedAPITypes: Object.entries(REASON_CODES_BY_API).map(([api, reasonCode]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${api}`,
+    NSPrivacyAccessedAPITypeReasons: [reasonCode],
+  })),
+};
 
 const config: ExpoConfig = {
   name: 'Jaras',
@@ -16,10 +54,24 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   icon: './assets/images/icon.png',
   locales: { en: './locales/native/en.json', ar: './locales/native/ar.json' },
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    // Lets a new order through a Focus mode.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    privacyManifests,
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: NAVY },
+    googleServicesFile: process.env.ANDROID_GOOGLE_SERVICES_FILE,
+    // A backup would copy the cached orders, with customers' addresses, off the phone.
+    allowBackup: false,
+    // Added by Expo's template and by libraries. Photos come through the system's picker.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     ['expo-router', { sitemap: false }],
@@ -30,8 +82,26 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'ar'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
+      'expo-notifications',
+      {
+        icon: './assets/images/notification-icon.png',
+        color: AMBER,
+        defaultChannel: 'updates',
+        sounds: ['./assets/sounds/new_order.wav'],
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
       'expo-location',
-      { locationWhenInUsePermission: purposeStrings.NSLocationWhenInUseUsageDescription },
+      {
+        locationWhenInUsePermission: purposeStrings.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
     ],
     [
       'expo-image-picker',

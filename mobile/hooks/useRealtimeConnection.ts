@@ -2,19 +2,12 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getServerUrl } from '@/services/http';
-import { queryClient } from '@/services/queryClient';
 import { realtimeConnection } from '@/services/realtime';
+import { refetchFailedQueries, refetchPolledQueries } from '@/services/realtime/polling';
 import { useConnectivityStore } from '@/stores/connectivity';
 import { useSessionStore } from '@/stores/session';
 
 const POLL_INTERVAL_MS = 8000;
-
-function refetchPolledQueries(): void {
-  void queryClient.invalidateQueries(
-    { predicate: (query) => query.meta?.isPolled === true },
-    { cancelRefetch: false },
-  );
-}
 
 /** Keeps the session's WebSocket open, and polls while it is not. */
 export function useRealtimeConnection(): void {
@@ -36,11 +29,9 @@ export function useRealtimeConnection(): void {
   }, [token]);
 
   useEffect(() => {
-    if (isSocketOpen) {
-      return;
-    }
-    refetchPolledQueries();
-    const interval = setInterval(refetchPolledQueries, POLL_INTERVAL_MS);
+    const refetchQueries = isSocketOpen ? refetchFailedQueries : refetchPolledQueries;
+    refetchQueries();
+    const interval = setInterval(refetchQueries, POLL_INTERVAL_MS);
     return () => clearInterval(interval);
   }, [isSocketOpen]);
 }

@@ -6,31 +6,22 @@ import {
 import { matchQuery, queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { subscribeToOrders } from '@/hooks/orders/orderCache';
 import { useServerFrame } from '@/hooks/useServerFrame';
 import { useServerTime } from '@/hooks/useServerTime';
 import { queryClient } from '@/services/queryClient';
-import { subscribeToFrames } from '@/services/realtime';
-import { useConnectivityStore } from '@/stores/connectivity';
 import { type AlarmOrder, mergeUnansweredOrder } from '@/utils/alerts/unansweredOrders';
 import { fetchAllPages } from '@/utils/pagination';
 
-// With an open WebSocket too, so that one failed refetch cannot hide an order.
+// With an open WebSocket too, so that the age of the list shows whether it can be trusted.
 const REFETCH_INTERVAL_MS = 30_000;
 const MAX_DATA_AGE_MS = 3 * REFETCH_INTERVAL_MS;
 const NO_ORDERS: AlarmOrder[] = [];
 
-function subscribeToOrderFrames(listener: (order: OrderRead) => void): () => void {
-  return subscribeToFrames((frame) => {
-    if (frame.type === 'order.new' || frame.type === 'order.updated') {
-      listener(frame.data);
-    }
-  });
-}
-
 /** The response can predate a frame that arrives before it, so such frames are applied again. */
 async function fetchUnansweredOrders(signal: AbortSignal): Promise<AlarmOrder[]> {
   const changedOrders: OrderRead[] = [];
-  const unsubscribe = subscribeToOrderFrames((order) => changedOrders.push(order));
+  const unsubscribe = subscribeToOrders((order) => changedOrders.push(order));
   try {
     const orders = await fetchAllPages<AlarmOrder>((page) =>
       listUnansweredOrders(page, undefined, signal),
@@ -60,10 +51,6 @@ export function useAreUnansweredOrdersCurrent(): boolean {
   return useServerTime(() => Date.now() - dataUpdatedAt < MAX_DATA_AGE_MS);
 }
 
-export function refetchUnansweredOrders(): void {
-  void queryClient.invalidateQueries(UNANSWERED_QUERY);
-}
-
 /** Unlike a hook, this needs no timer, and Android suspends timers in the background. */
 export function subscribeToUnansweredOrders(listener: (orders: AlarmOrder[]) => void): () => void {
   return queryClient.getQueryCache().subscribe(({ type, query }) => {
@@ -73,24 +60,13 @@ export function subscribeToUnansweredOrders(listener: (orders: AlarmOrder[]) => 
   });
 }
 
-function applyOrderFrame(order: OrderRead): void {
+function applyOrderChange(order: OrderRead): void {
   queryClient.setQueryData(UNANSWERED_QUERY.queryKey, (orders = NO_ORDERS) =>
     mergeUnansweredOrder(orders, order),
   );
 }
 
-/** Without a WebSocket, no frame reports an order that this phone has just answered. */
-function refetchAfterUnreportedWrites(): () => void {
-  return queryClient.getMutationCache().subscribe((event) => {
-    const isSuccess = event.type === 'updated' && event.action.type === 'success';
-    if (isSuccess && !useConnectivityStore.getState().isSocketOpen) {
-      refetchUnansweredOrders();
-    }
-  });
-}
-
 export function useUnansweredOrderSync(): void {
-  useEffect(() => subscribeToOrderFrames(applyOrderFrame), []);
-  useEffect(() => refetchAfterUnreportedWrites(), []);
-  useServerFrame('membership.updated', refetchUnansweredOrders);
+  useEffect(() => subscribeToOrders(applyOrderChange), []);
+  useServerFrame('membership.updated', () => queryClient.invalidateQueries(UNANSWERED_QUERY));
 }

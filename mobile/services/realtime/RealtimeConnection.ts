@@ -24,6 +24,7 @@ export class RealtimeConnection {
   constructor(private readonly listener: RealtimeListener) {}
 
   start(url: string): void {
+    this.closeSocket();
     this.url = url;
     this.reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
     this.openSocket();
@@ -34,8 +35,9 @@ export class RealtimeConnection {
     this.closeSocket();
   }
 
-  /** Skips the current wait: pings an open socket, or reconnects a closed one. */
+  /** Skips the current wait and the backoff: pings an open socket, or reconnects a closed one. */
   checkConnection(): void {
+    this.reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
     if (this.isOpen) {
       this.sendPing();
     } else if (!this.socket) {
