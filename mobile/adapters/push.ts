@@ -1,6 +1,6 @@
 import type { DeviceTokenUpdate } from '@jaras/api-client';
 
-/** `undetermined` while the system can still show its prompt; `denied` needs its settings. */
+/** `undetermined` until the user answers the system's prompt; `denied` needs its settings. */
 export type AlertPermission = 'granted' | 'undetermined' | 'denied';
 
 export interface PushEvent {

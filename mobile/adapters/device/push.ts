@@ -1,5 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import type { PushAdapter } from '@/adapters/push';
 import { t } from '@/services/i18n';
@@ -8,6 +9,8 @@ import { t } from '@/services/i18n';
 const ORDERS_CHANNEL_ID = 'orders';
 const UPDATES_CHANNEL_ID = 'updates';
 const ORDER_SOUND_FILE = 'new_order.wav';
+
+const PROMPT_SHOWN_KEY = 'jaras/notification-prompt-shown';
 
 /** Creates or renames the Android channels, and returns the one for orders; null on iOS. */
 async function createChannels(): Promise<Notifications.NotificationChannel | null> {
@@ -29,7 +32,7 @@ async function createChannels(): Promise<Notifications.NotificationChannel | nul
 async function getForegroundBehavior({
   request,
 }: Notifications.Notification): Promise<Notifications.NotificationBehavior> {
-  const isShown = request.content.data?.type === 'test';
+  const isShown = request.content.data?.type === 'test' || AppState.currentState === 'background';
   return {
     shouldShowBanner: isShown,
     shouldShowList: isShown,
@@ -43,7 +46,10 @@ export const devicePush: PushAdapter = {
     const ordersChannel = await createChannels();
     const { granted, canAskAgain, status } = await Notifications.getPermissionsAsync();
     if (!granted) {
-      return canAskAgain ? 'undetermined' : 'denied';
+      // Android reports the same status before its first prompt and after one refusal.
+      const wasRefused =
+        Platform.OS === 'android' && (await AsyncStorage.getItem(PROMPT_SHOWN_KEY));
+      return canAskAgain && !wasRefused ? 'undetermined' : 'denied';
     }
     // Android can block one channel, or all of them, while the permission stays granted.
     const isBlocked =
@@ -54,6 +60,7 @@ export const devicePush: PushAdapter = {
   async requestPermission() {
     await createChannels();
     await Notifications.requestPermissionsAsync();
+    await AsyncStorage.setItem(PROMPT_SHOWN_KEY, 'true');
   },
 
   openSettings: () => Linking.openSettings(),

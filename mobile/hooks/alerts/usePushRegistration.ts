@@ -14,11 +14,15 @@ export function useHasRemotePush(): boolean {
   return status !== undefined && status.gatewayConfigured && status.tokenRegistered;
 }
 
+export function refetchPushStatus(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: getGetPushStatusQueryKey() });
+}
+
 /** A failure shows no message: the alert check reports a phone that has no token. */
 export function useTokenRegistration(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: registerForPush,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: getGetPushStatusQueryKey() }),
+    onSuccess: refetchPushStatus,
     meta: { handlesError: true },
   });
 }
