@@ -1,3 +1,70 @@
 import type { Arabic } from '../types';
 
-export const orderDetail: Arabic<'orderDetail'> = {};
+export const orderDetail: Arabic<'orderDetail'> = {
+  title: 'الطلب {{number}}',
+  loadingTitle: 'الطلب',
+  chat: 'المحادثة',
+  pickup: 'استلام من المتجر',
+  countdown: { left: 'متبقية · الموعد {{time}}', late: 'تأخير · كان الموعد {{time}}' },
+  closedWithoutReason: {
+    rejected: 'رُفض الطلب تلقائيًا لعدم الرد عليه في الوقت المحدد.',
+    cancelled: 'ألغى العميل هذا الطلب.',
+  },
+  totals: {
+    subtotal: 'المجموع',
+    discount: 'الخصم',
+    deliveryFee: 'رسوم التوصيل',
+    total: 'الإجمالي',
+  },
+  delivery: {
+    point: 'موقع التوصيل',
+    zone: 'المنطقة: {{name}}',
+    copy: 'نسخ العنوان',
+    share: 'إرسال للمندوب',
+  },
+  changeTime: {
+    title: 'تغيير الموعد',
+    submit: 'تحديث الموعد',
+    hint: 'يظهر الموعد الجديد للعميل فورًا.',
+    lateHint: 'الطلب متأخر، لذلك يُحسب الوقت الإضافي من الآن.',
+  },
+  item: {
+    edit: 'إنقاص أو حذف {{name}}',
+    quantity: 'الكمية',
+    orderedQty: 'من أصل {{qty}}',
+    hint: 'يظهر الإجمالي الجديد للعميل، ولا يمكن إرجاع الكمية لاحقًا.',
+    reduce: 'إنقاص إلى {{qty}}',
+    remove: 'حذف الصنف',
+    availabilityTitle: 'للطلبات القادمة',
+    availability: {
+      unchanged: 'استمر في بيعه',
+      rest_of_today: 'غير متاح لبقية اليوم',
+      until_changed: 'غير متاح حتى أعيد تفعيله',
+    },
+    availableAgain: 'يعود {{time}}',
+  },
+  timeline: {
+    title: 'سجل الطلب',
+    formerMember: 'عضو سابق',
+    by: {
+      staff: '{{action}} بواسطة {{name}}',
+      customer: '{{action}} من العميل',
+      system: '{{action}} تلقائيًا',
+    },
+    actions: {
+      new: 'وصل الطلب',
+      preparing: 'تم القبول',
+      ready: 'تم التجهيز',
+      out_for_delivery: 'أُرسل للتوصيل',
+      delivered: 'تم تأكيد التوصيل',
+      picked_up: 'تم التسليم',
+      rejected: 'تم الرفض',
+      cancelled: 'تم الإلغاء',
+    },
+    readyUndone: 'أُعيد إلى التحضير',
+    timeChanged: 'تم تغيير الموعد',
+    itemReduced: 'تم إنقاص {{name}}',
+    itemRemoved: 'تم حذف {{name}}',
+    fromTo: 'من {{from}} إلى {{to}}',
+  },
+};

@@ -21,3 +21,12 @@ export function selectTabOrders(openOrders: OrderRead[], tab: OpenTab): OrderRea
     .filter(({ status }) => status === tab)
     .sort((a, b) => getSortTime(a) - getSortTime(b) || a.number - b.number);
 }
+
+/** The first index from which the cards of `next` may be displaced or replaced, or -1. */
+export function findFirstMovedIndex(previous: OrderRead[], next: OrderRead[]): number {
+  return next.findIndex(
+    // A card's height depends on its items, so an item edit also displaces the cards beneath.
+    ({ id, itemCount }, index) =>
+      id !== previous[index]?.id || itemCount !== previous[index].itemCount,
+  );
+}

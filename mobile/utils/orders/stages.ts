@@ -19,10 +19,15 @@ const STAGE_SEQUENCES = {
   pickup: ['preparing', 'ready', 'picked_up'],
 } as const;
 
-export type ForwardStage = (typeof STAGE_SEQUENCES)[OrderRead['fulfilment']][number];
+type ForwardStage = (typeof STAGE_SEQUENCES)[OrderRead['fulfilment']][number];
 
 export function getStageLabel(stage: OrderStage): string {
   return t(`orders.stages.${stage}`);
+}
+
+/** The stage in which `order` ends if the store does not fulfil it. */
+export function getRefusalStage({ stage }: OrderRead): 'rejected' | 'cancelled' {
+  return stage === 'new' ? 'rejected' : 'cancelled';
 }
 
 /** The stages between the current one and completion, in order; none for a closed order. */
