@@ -8,11 +8,11 @@ import { t } from '@/services/i18n';
 import { useIsOffline } from '@/stores/connectivity';
 
 import { OrderActions } from '../OrderActions';
-import { useOrderSheet } from '../sheets/useOrderSheet';
 import { FulfilmentCard } from './FulfilmentCard';
 import { ItemsCard } from './ItemsCard';
 import { StatusCard } from './StatusCard';
 import { TimelineCard } from './TimelineCard';
+import { useOrderSheet } from '../sheets/useOrderSheet';
 
 interface OrderDetailBodyProps {
   order: CachedOrder;

@@ -1,3 +1,4 @@
+import type { OrderRead } from '@jaras/api-client';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +8,6 @@ import { Notice } from '@/components/ui/Notice';
 import { Tag } from '@/components/ui/Tag';
 import { spacing } from '@/constants/theme';
 import { useMembership } from '@/context/AccountContext';
-import type { OrderRead } from '@jaras/api-client';
 import { t } from '@/services/i18n';
 import { formatClockTime } from '@/utils/dateFormat';
 import { formatMilestone } from '@/utils/orders/labels';

@@ -10,10 +10,10 @@ import { t } from '@/services/i18n';
 import { type OpenTab, selectTabOrders } from '@/utils/orders/openOrders';
 import { STAGE_TONES } from '@/utils/orders/stages';
 
-import type { OpenSheet } from '../sheets/types';
 import { ItemTotalsButton } from './ItemTotalsButton';
 import { OpenOrderCard } from './OpenOrderCard';
 import { TodaySummaryCard } from './TodaySummaryCard';
+import type { OpenSheet } from '../sheets/types';
 
 const EMPTY_ICONS = { new: 'bell', preparing: 'clock', ready: 'shopping-bag' } as const;
 

@@ -5,10 +5,10 @@ import { AlertPermissionNotice } from '@/components/alerts/AlertPermissionNotice
 import { spacing } from '@/constants/theme';
 import { usePrepSuggestionPrefetch } from '@/hooks/orders/useOrderStatistics';
 
-import { useOrderSheet } from '../sheets/useOrderSheet';
 import { ClosedOrderList } from './ClosedOrderList';
 import { OpenOrderList } from './OpenOrderList';
 import { type BoardTab, OrderTabs } from './OrderTabs';
+import { useOrderSheet } from '../sheets/useOrderSheet';
 
 export function OrderBoard(): ReactNode {
   const [tab, setTab] = useState<BoardTab>('new');
