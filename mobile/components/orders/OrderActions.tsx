@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { sizes, spacing } from '@/constants/theme';
+import { useHasJustChanged } from '@/hooks/orders/useHasJustChanged';
 import { useOrderChange } from '@/hooks/orders/useOrderChange';
 import { usePrepSuggestion } from '@/hooks/orders/useOrderStatistics';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { t } from '@/services/i18n';
 import { joinParts } from '@/utils/bidi';
 import { formatOrderNumber } from '@/utils/numberFormat';
 import { getRemainingStages } from '@/utils/orders/stages';
-import { formatMinutes, PREP_MINUTES, TAP_GUARD_MS } from '@/utils/orders/timing';
+import { formatMinutes, PREP_MINUTES } from '@/utils/orders/timing';
 
 import type { OpenSheet } from './sheets/types';
 
@@ -51,10 +51,6 @@ function QuickAcceptButton({ onAccept, ...buttonProps }: QuickAcceptButtonProps)
   const { minutes } = usePrepSuggestion(buttonProps.order);
   const label = t('orders.actions.accept', { duration: formatMinutes(minutes) });
   return <OrderButton {...buttonProps} label={label} onPress={() => onAccept(minutes)} />;
-}
-
-function useHasJustChanged(value: string | null): boolean {
-  return useDebouncedValue(value, TAP_GUARD_MS) !== value;
 }
 
 interface OrderActionsProps {

@@ -2,7 +2,6 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -13,15 +12,12 @@ import { colors, radii } from '@/constants/theme';
 const RING_WIDTH = 4;
 const FADE_DURATION_MS = 800;
 
-/** A pulsing outline around its parent. With reduced motion it is steady. */
+/** A pulsing outline around its parent. With reduced motion, Reanimated keeps it steady. */
 export function PulseRing(): ReactNode {
-  const isMotionReduced = useReducedMotion();
   const opacity = useSharedValue(0.35);
   useEffect(() => {
-    if (!isMotionReduced) {
-      opacity.set(withRepeat(withTiming(0, { duration: FADE_DURATION_MS }), -1, true));
-    }
-  }, [isMotionReduced, opacity]);
+    opacity.set(withRepeat(withTiming(0, { duration: FADE_DURATION_MS }), -1, true));
+  }, [opacity]);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return <Animated.View style={[styles.ring, animatedStyle]} />;
 }

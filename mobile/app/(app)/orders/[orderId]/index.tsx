@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { OrderDetailBody } from '@/components/orders/detail/OrderDetailBody';
 import { Screen } from '@/components/shell/Screen';
-import { TicketButton } from '@/components/ticket/TicketButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -32,7 +31,6 @@ export default function OrderScreen(): ReactNode {
       offlineMessage={t('orders.offline')}
       actions={
         <>
-          <TicketButton order={order} />
           <IconButton
             icon="message-circle"
             variant="onDark"
