@@ -1,5 +1,6 @@
 """The application factory: `uvicorn jaras.main:create_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 
@@ -33,6 +34,7 @@ JOBS = [
     *ORDERS_JOBS,
     *TEAM_JOBS,
 ]
+GC_ALLOCATION_THRESHOLD = 20_000
 
 logger = structlog.get_logger()
 
@@ -54,7 +56,15 @@ def create_app(
         push_sender=push_sender or create_push_sender(settings, app.state.exit_stack),
         mail_sender=mail_sender or create_mail_sender(settings),
     )
+    configure_garbage_collector()
     return app
+
+
+def configure_garbage_collector() -> None:
+    """Keep the short-lived objects of list responses from triggering scans of the whole heap."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 def create_push_sender(settings: Settings, exit_stack: AsyncExitStack) -> PushSender | None:

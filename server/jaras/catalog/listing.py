@@ -19,6 +19,7 @@ from jaras.catalog.schemas import (
 from jaras.catalog.serialization import RESPONSE_COLUMNS, add_computed_fields
 from jaras.core.clock import get_current_time, get_local_date
 from jaras.core.pagination import fetch_page
+from jaras.core.rows import convert_rows
 from jaras.core.text import create_search_key
 from jaras.stores.models import Store
 
@@ -74,7 +75,7 @@ async def _fetch_products(
     rows, next_cursor = await fetch_page(session, statement, query, _SORT_KEY)
     now = get_current_time()
     local_date = get_local_date(now, timezone)
-    items = [add_computed_fields(row._asdict(), now, local_date) for row in rows]
+    items = [add_computed_fields(row, now, local_date) for row in convert_rows(rows)]
     return {"items": items, "next_cursor": next_cursor}
 
 

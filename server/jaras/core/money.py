@@ -4,7 +4,7 @@ import re
 from decimal import ROUND_HALF_UP, Decimal
 from typing import Annotated
 
-from pydantic import BeforeValidator, PlainSerializer, WithJsonSchema
+from pydantic import BeforeValidator, WithJsonSchema
 
 from jaras.core.text import normalize_typed_text
 
@@ -46,7 +46,7 @@ def parse_amount(value: object) -> Decimal:
 
 _STRING_SCHEMA = WithJsonSchema({"type": "string", "examples": ["40.00"]})
 
-# An amount in a response.
-Money = Annotated[Decimal, PlainSerializer(format_money, when_used="json"), _STRING_SCHEMA]
+# An amount in a response. Its value has two decimals, as NUMERIC columns and `round_money` give.
+Money = Annotated[Decimal, _STRING_SCHEMA]
 # A signed amount in a request. Add `Field(gt=0)` or `Field(ge=0)` to restrict the sign.
 MoneyInput = Annotated[Decimal, BeforeValidator(parse_amount), _STRING_SCHEMA]

@@ -58,7 +58,9 @@ async def fetch_page(
         columns, values = tuple_(*sort_key), tuple_(*_decode_cursor(query.cursor, sort_key))
         statement = statement.where(columns < values if descending else columns > values)
     statement = (
-        statement.add_columns(*(column.label(None) for column in sort_key))
+        statement.add_columns(
+            *(column.label(f"sort_key_{index}") for index, column in enumerate(sort_key))
+        )
         .order_by(*(column.desc() if descending else column for column in sort_key))
         .limit(query.limit + 1)
     )

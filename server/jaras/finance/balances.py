@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.auth.principals import Member
 from jaras.core.clock import get_current_time
+from jaras.core.money import ZERO
 from jaras.finance.models import LedgerEntry, LedgerEntryType
 from jaras.finance.months import Month
 from jaras.finance.schemas import Balance, LastPayout
@@ -14,7 +15,7 @@ from jaras.stores.models import Store
 
 _IS_STORE_ENTRY = LedgerEntry.store_id == bindparam("store_id")
 _BALANCE_AND_CURRENCY = select(
-    func.coalesce(func.sum(LedgerEntry.amount), 0),
+    func.coalesce(func.sum(LedgerEntry.amount), ZERO),
     select(Store.currency).where(Store.id == bindparam("store_id")).scalar_subquery(),
 ).where(_IS_STORE_ENTRY)
 _OPENING_BALANCE_AND_CURRENCY = _BALANCE_AND_CURRENCY.where(LedgerEntry.at < bindparam("start"))

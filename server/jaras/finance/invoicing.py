@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.core.clock import get_current_time
 from jaras.core.context import ServerContext
+from jaras.core.money import ZERO
 from jaras.finance.models import Invoice, LedgerEntry, LedgerEntryType
 from jaras.finance.months import Month
 from jaras.orders.models import Order
@@ -100,8 +101,8 @@ async def _insert_invoice(session: AsyncSession, state: _BillingState) -> None:
         select(
             func.count().filter(_IS_SALE),
             func.sum(LedgerEntry.amount).filter(_IS_SALE),
-            func.coalesce(func.sum(LedgerEntry.amount).filter(_IS_COMMISSION), 0),
-            func.coalesce(func.sum(Order.delivery_fee).filter(_IS_SALE), 0),
+            func.coalesce(func.sum(LedgerEntry.amount).filter(_IS_COMMISSION), ZERO),
+            func.coalesce(func.sum(Order.delivery_fee).filter(_IS_SALE), ZERO),
         )
         .outerjoin_from(LedgerEntry, Order)
         .where(

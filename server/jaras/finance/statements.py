@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.auth.principals import Member
 from jaras.core.clock import get_day_start
+from jaras.core.money import ZERO
 from jaras.finance.balances import load_opening_balance
 from jaras.finance.models import LedgerEntry, LedgerEntryType
 from jaras.finance.months import Month
@@ -36,7 +37,7 @@ def _select_daily_totals() -> Select[*tuple[Any, ...]]:
     for field, entry_type in _ENTRY_TYPES_BY_FIELD.items():
         total = (
             select(
-                func.coalesce(func.sum(LedgerEntry.amount), 0).label(field),
+                func.coalesce(func.sum(LedgerEntry.amount), ZERO).label(field),
                 func.count().label("entry_count"),
             )
             .where(

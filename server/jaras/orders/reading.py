@@ -24,6 +24,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from jaras.auth.models import User
 from jaras.chat.models import Message, SenderType
 from jaras.core.errors import NotFoundError
+from jaras.core.rows import convert_rows
 from jaras.orders.deadlines import AUTO_REJECT_AT, ESTIMATED_DELIVERY_AT
 from jaras.orders.models import (
     Order,
@@ -131,14 +132,14 @@ async def build_order_detail(session: AsyncSession, row: OrderRow) -> OrderDetai
 
 
 def build_customer_order(row: OrderRow) -> CustomerOrder:
-    return CustomerOrder.model_validate(_build_fields(row))
+    return CustomerOrder.model_validate(_build_fields([row])[0])
 
 
 async def build_staff_fields(
     session: AsyncSession, store_id: UUID, rows: Sequence[OrderRow]
 ) -> list[dict[str, Any]]:
     """Return the fields of `OrderRead` for each of `rows`, which `SELECT_ORDERS` produced."""
-    orders = [_build_fields(row) for row in rows]
+    orders = _build_fields(rows)
     has_new_order = any(order["status"] is OrderStatus.NEW for order in orders)
     suggestions = await load_prep_suggestions(session, store_id) if has_new_order else {}
     for order in orders:
@@ -149,5 +150,8 @@ async def build_staff_fields(
     return orders
 
 
-def _build_fields(row: OrderRow) -> dict[str, Any]:
-    return row._asdict() | {"stage": get_stage(row.status, row.delivery_status)}
+def _build_fields(rows: Sequence[OrderRow]) -> list[dict[str, Any]]:
+    orders = convert_rows(rows)
+    for order in orders:
+        order["stage"] = get_stage(order["status"], order["delivery_status"])
+    return orders
