@@ -9,6 +9,7 @@ import { PREVIEW_STORAGE_KEYS } from '../../dev/preview/storageKeys';
 
 export interface AppOptions {
   language: Language;
+  apiUrl: string;
 }
 
 /** Opens `path` in the app, signed in as `user` unless that is null. */
@@ -22,7 +23,7 @@ interface AppFixtures {
   openSecondDevice: OpenApp;
 }
 
-function createAppOpener(language: Language, getPage: () => Promise<Page>): OpenApp {
+function createAppOpener({ language, apiUrl }: AppOptions, getPage: () => Promise<Page>): OpenApp {
   return async (user, path = '/') => {
     const page = await getPage();
     page.on('pageerror', (error) => expect.soft(error, 'uncaught error in the app').toBeNull());
@@ -34,7 +35,7 @@ function createAppOpener(language: Language, getPage: () => Promise<Page>): Open
       },
       {
         'jaras/preferences': JSON.stringify(preferences),
-        [PREVIEW_STORAGE_KEYS.apiUrl]: API_URL,
+        [PREVIEW_STORAGE_KEYS.apiUrl]: apiUrl,
         [PREVIEW_STORAGE_KEYS.direction]: language === 'ar' ? 'rtl' : 'ltr',
         [PREVIEW_STORAGE_KEYS.token]: user?.token ?? '',
       },
@@ -48,11 +49,13 @@ function createAppOpener(language: Language, getPage: () => Promise<Page>): Open
 
 export const test = base.extend<AppOptions & AppFixtures>({
   language: ['en', { option: true }],
+  apiUrl: [API_URL, { option: true }],
   t: ({ language }, provide) => provide(createTranslator(language).t),
-  openApp: ({ language, page }, provide) => provide(createAppOpener(language, async () => page)),
-  async openSecondDevice({ language, browser }, provide) {
+  openApp: ({ language, apiUrl, page }, provide) =>
+    provide(createAppOpener({ language, apiUrl }, async () => page)),
+  async openSecondDevice({ language, apiUrl, browser }, provide) {
     const context = await browser.newContext();
-    await provide(createAppOpener(language, () => context.newPage()));
+    await provide(createAppOpener({ language, apiUrl }, () => context.newPage()));
     await context.close();
   },
 });

@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { use, useRef, useState } from 'react';
 
+import { AccountContext } from '@/context/AccountContext';
 import { t } from '@/services/i18n';
 import { requestConfirmation } from '@/stores/confirmation';
 import { navigateBack } from '@/utils/navigation';
@@ -16,12 +17,24 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
+/** Whether the user has lost the store that was active when the screen opened. */
+function useIsStoreRevoked(): boolean {
+  const account = use(AccountContext);
+  const [initialStoreId] = useState(account?.activeMembership?.storeId);
+  return (
+    initialStoreId !== undefined &&
+    !account?.memberships.some(({ storeId }) => storeId === initialStoreId)
+  );
+}
+
 /** Asks before the screen closes with unsaved changes. `closeScreen` leaves without asking. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): { closeScreen: () => void } {
   const navigation = useNavigation();
   const isClosingRef = useRef(false);
+  const isStoreRevoked = useIsStoreRevoked();
 
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+  // A form kept open after that would save to the store that became active.
+  usePreventRemove(hasUnsavedChanges && !isStoreRevoked, async ({ data }) => {
     if (isClosingRef.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }

@@ -3,10 +3,13 @@ import 'react-native-gesture-handler/jestSetup';
 import { resetAppState } from './appState';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
+// expo-router/testing-library installs this module as the mock of react-native-reanimated.
+jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
+  useFrameCallback: () => ({ setActive() {} }),
   useReducedMotion: () => false,
 }));
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
