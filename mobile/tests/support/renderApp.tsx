@@ -1,5 +1,6 @@
 import type { AccountMembership, Language, ServerFrame } from '@jaras/api-client';
 import { onlineManager } from '@tanstack/react-query';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { act, renderRouter } from 'expo-router/testing-library';
 import path from 'node:path';
 
@@ -45,6 +46,11 @@ export async function renderApp(url: string, options: RenderOptions = {}) {
   }
   await settleRequests();
   return result;
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settleRequests();
 }
 
 export async function receiveFrame(frame: ServerFrame) {
