@@ -36,7 +36,8 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): { closeScreen: () =
   // A form kept open after that would save to the store that became active.
   usePreventRemove(hasUnsavedChanges && !isStoreRevoked, async ({ data }) => {
     if (isClosingRef.current || (await confirmDiscard())) {
-      navigation.dispatch(data.action);
+      // `dispatch` defaults `source` to this route, which a parent navigator would ignore.
+      navigation.dispatch({ source: undefined, ...data.action });
     }
   });
 

@@ -6,6 +6,7 @@ import {
 } from '@jaras/api-client';
 
 export const STORE_ID = 'store-1';
+export const STORE_URL = `/stores/${STORE_ID}`;
 export const USER_ID = 'user-1';
 
 export function buildMembership(overrides: Partial<AccountMembership> = {}): AccountMembership {
