@@ -46,10 +46,10 @@ test('queued messages survive a restart and go out in order', async ({ openApp, 
   await submitMessage(page, t, 'On the way');
   await expect(page.getByText('Pending')).toHaveCount(2);
 
-  await page.goto('about:blank');
+  await page.close();
   await context.setOffline(false);
   expect(await listAsCustomer()).toEqual([]);
-  await page.goto('/store');
+  await (await context.newPage()).goto('/store');
 
   await expect.poll(listAsCustomer).toMatchObject([
     { text: 'Packed', imageUrl: expect.any(String) },
@@ -106,4 +106,21 @@ test('a long chat opens at its end and loads older pages on scroll', async ({ op
 
   await submitMessage(page, t, 'Noted');
   await expect(page.getByText('Noted')).toBeInViewport();
+});
+
+test('the list stays at its end for a tall message and a shorter window', async ({ openApp }) => {
+  const { owner, chatPath, sendAsCustomer } = await createConversation();
+  for (let number = 1; number <= 20; number += 1) {
+    await sendAsCustomer(`Note ${number}.${'\nMore'.repeat(number % 7)}`);
+  }
+  const page = await openApp(owner, chatPath);
+  await expect(page.getByText('Note 20.')).toBeInViewport({ ratio: 1 });
+
+  await sendAsCustomer(`Shopping list${'\nItem'.repeat(9)}`);
+  await expect(page.getByText('Shopping list')).toBeInViewport({ ratio: 1 });
+
+  // The height that remains above a keyboard.
+  await page.setViewportSize({ width: 390, height: 520 });
+  await expect(page.getByRole('textbox')).toBeInViewport();
+  await expect(page.getByText('Shopping list')).toBeInViewport({ ratio: 1 });
 });

@@ -38,3 +38,16 @@ test('a new review appears without a refresh', async ({ openApp }) => {
   await expect(page.getByTestId('review-card')).toContainText('Generous portions.');
   await expect(page.getByText('4.0')).toBeVisible();
 });
+
+test('a linked review is shown above newer ones', async ({ openApp }) => {
+  const owner = await createOwner();
+  const review = await submitReview(owner, { rating: 2, comment: 'Older review' });
+  await submitReview(owner, { rating: 5, comment: 'Newer review' });
+
+  const page = await openApp(owner, `/reviews?reviewId=${review.id}`);
+
+  const getTop = async (text: string) => (await page.getByText(text).boundingBox())!.y;
+  await expect
+    .poll(async () => (await getTop('Newer review')) - (await getTop('Older review')))
+    .toBeGreaterThan(0);
+});

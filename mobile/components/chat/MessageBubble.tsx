@@ -3,20 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
 import { t } from '@/services/i18n';
-import { type ChatMessage, isQueuedMessage, isStoreMessage } from '@/utils/chat/rows';
+import { isQueuedMessage, isStoreMessage } from '@/utils/chat/rows';
 
 import { DeliveryFailure } from './DeliveryFailure';
 import { DirectionalText } from './DirectionalText';
-import { MessagePhoto } from './MessagePhoto';
+import { MessagePhoto, type MessagePhotoProps } from './MessagePhoto';
 import { MessageStatus } from './MessageStatus';
 
 const TAIL_RADIUS = 4;
 
 export const MessageBubble = memo(function MessageBubble({
   message,
-}: {
-  message: ChatMessage;
-}): ReactNode {
+  onOpenPhoto,
+}: MessagePhotoProps): ReactNode {
   const isOwn = isStoreMessage(message);
   const isQueued = isQueuedMessage(message);
   const hasPhoto = Boolean(isQueued ? message.photoFileName : message.imageUrl);
@@ -24,7 +23,9 @@ export const MessageBubble = memo(function MessageBubble({
     <>
       <View style={[styles.bubble, isOwn ? styles.own : styles.customer, hasPhoto && styles.photo]}>
         {/* The key resets the photo's state when the list recycles this row. */}
-        {hasPhoto && <MessagePhoto key={message.clientId} message={message} />}
+        {hasPhoto && (
+          <MessagePhoto key={message.clientId} message={message} onOpenPhoto={onOpenPhoto} />
+        )}
         {message.text ? (
           <DirectionalText
             text={message.text}

@@ -1,5 +1,6 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type RefObject, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ImageSource } from 'expo-image';
+import { type ReactNode, type RefObject, useState } from 'react';
 import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -16,6 +17,7 @@ import { describeError } from '@/utils/errorMessages';
 
 import { DaySeparator } from './DaySeparator';
 import { MessageBubble } from './MessageBubble';
+import { PhotoViewer } from './PhotoViewer';
 
 /** Within this fraction of its height from the end, the list follows new messages. */
 const END_THRESHOLD = 0.2;
@@ -30,18 +32,6 @@ function isScrolledToEnd(event: NativeScrollEvent): boolean {
   return event.contentSize.height - event.contentOffset.y - height <= height * END_THRESHOLD;
 }
 
-function renderRow({ item }: ListRenderItemInfo<ChatRow>): ReactElement {
-  return (
-    <View style={styles.row}>
-      {item.type === 'day' ? (
-        <DaySeparator date={item.date} />
-      ) : (
-        <MessageBubble message={item.message} />
-      )}
-    </View>
-  );
-}
-
 interface MessageListProps {
   orderId: string;
   conversation: Conversation;
@@ -52,7 +42,8 @@ export function MessageList({ orderId, conversation, listRef }: MessageListProps
   const { query, rows, unreadMessages } = conversation;
   const isOffline = useIsOffline();
   const [isAtEnd, setIsAtEnd] = useState(true);
-  useReadReceipt(orderId, isAtEnd ? unreadMessages.at(-1)?.id : undefined);
+  const [viewedPhoto, setViewedPhoto] = useState<ImageSource | null>(null);
+  useReadReceipt(orderId, isAtEnd && !viewedPhoto ? unreadMessages.at(-1)?.id : undefined);
 
   const { hasNextPage, isRefetching } = query;
   async function loadOlderPage(): Promise<void> {
@@ -82,7 +73,15 @@ export function MessageList({ orderId, conversation, listRef }: MessageListProps
         ref={listRef}
         testID="message-list"
         data={rows}
-        renderItem={renderRow}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            {item.type === 'day' ? (
+              <DaySeparator date={item.date} />
+            ) : (
+              <MessageBubble message={item.message} onOpenPhoto={setViewedPhoto} />
+            )}
+          </View>
+        )}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         ListHeaderComponent={header}
@@ -103,6 +102,7 @@ export function MessageList({ orderId, conversation, listRef }: MessageListProps
           />
         </View>
       )}
+      {viewedPhoto && <PhotoViewer source={viewedPhoto} onClose={() => setViewedPhoto(null)} />}
     </View>
   );
 }

@@ -14,7 +14,7 @@ import { retryQueuedMessage, useUploadProgressStore } from '@/stores/chatOutbox'
 import { canRetryManually } from '@/utils/chat/retryPolicy';
 import { type ChatMessage, isQueuedMessage } from '@/utils/chat/rows';
 
-import { PhotoViewer, PRIVATE_CACHE_POLICY } from './PhotoViewer';
+import { PRIVATE_CACHE_POLICY } from './PhotoViewer';
 
 function usePhotoSource(message: ChatMessage): ImageSource {
   const photoFileName = isQueuedMessage(message) ? message.photoFileName : undefined;
@@ -28,9 +28,13 @@ function usePhotoSource(message: ChatMessage): ImageSource {
   );
 }
 
-export function MessagePhoto({ message }: { message: ChatMessage }): ReactNode {
+export interface MessagePhotoProps {
+  message: ChatMessage;
+  onOpenPhoto: (source: ImageSource) => void;
+}
+
+export function MessagePhoto({ message, onOpenPhoto }: MessagePhotoProps): ReactNode {
   const source = usePhotoSource(message);
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
   const uploadProgress = useUploadProgressStore((state) => state[message.clientId]);
   const hasUploadFailed = isQueuedMessage(message) && canRetryManually(message);
@@ -47,7 +51,7 @@ export function MessagePhoto({ message }: { message: ChatMessage }): ReactNode {
       ) : (
         <Touchable
           aria-label={t('chat.photo.open')}
-          onPress={() => setIsViewerOpen(true)}
+          onPress={() => onOpenPhoto(source)}
           style={styles.content}
         >
           <Icon name="image" size={28} color={colors.controlBorder} />
@@ -68,7 +72,6 @@ export function MessagePhoto({ message }: { message: ChatMessage }): ReactNode {
           onRetry={() => retryQueuedMessage(message.clientId)}
         />
       )}
-      {isViewerOpen && <PhotoViewer source={source} onClose={() => setIsViewerOpen(false)} />}
     </View>
   );
 }

@@ -67,8 +67,15 @@ export function ReplySheet({ initialReview, onClose }: ReplySheetProps): ReactNo
   const title = t('reviews.reply.title', { name: review.customerName });
   return (
     <Sheet title={isEdit ? t('reviews.reply.edit') : title} onClose={requestClose} footer={footer}>
-      <RatingStars rating={review.rating} />
-      {review.comment ? <DirectionalText text={review.comment} numberOfLines={3} /> : null}
+      {/* Above the keyboard, a small phone fits the review or the warning, not both. */}
+      {!isEdit && (
+        <>
+          <RatingStars rating={review.rating} />
+          {review.comment ? (
+            <DirectionalText text={review.comment} numberOfLines={3} selectable={false} />
+          ) : null}
+        </>
+      )}
       {review.reply !== initialReview.reply && <StoreReply review={review} />}
       {isEdit && !isFinal && (
         <Notice tone="amber" icon="alert-circle" message={t('reviews.reply.editWarning')} />
@@ -77,6 +84,8 @@ export function ReplySheet({ initialReview, onClose }: ReplySheetProps): ReactNo
         control={control}
         name="reply"
         label={t('reviews.reply.label')}
+        isLabelHidden
+        placeholder={t('reviews.reply.label')}
         hint={isEdit ? undefined : t('reviews.reply.hint')}
         multiline
         autoFocus

@@ -80,7 +80,7 @@ export function ReviewCard({ review, isLinked, onReply }: ReviewCardProps): Reac
       {review.comment ? <DirectionalText text={review.comment} /> : null}
       <StoreReply review={review} />
       {(canReply || canOpenOrder) && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, review.reply !== null && styles.linkActions]}>
           {canReply && <ReplyControl review={review} onReply={onReply} />}
           {canOpenOrder && (
             <Button
@@ -101,6 +101,8 @@ const styles = StyleSheet.create({
   linkedCard: { borderColor: colors.primary },
   tag: { alignSelf: 'flex-start' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.tight },
+  // Links have no border, so their touch area can overlap the card's spacing.
+  linkActions: { marginVertical: -spacing.tight },
   replyField: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,

@@ -32,6 +32,7 @@ export function useZoomGesture(aspectRatio: number): ZoomGesture {
     .numberOfTaps(2)
     .onEnd((position) => {
       const { scale } = transform.get();
+      // A factor of 0 is clamped to the minimum scale.
       const factor = scale > 1 ? 0 : DOUBLE_TAP_SCALE;
       const scaled = scaleAroundPoint(transform.get(), factor, position, viewport);
       transform.set(withTiming({ ...clampOffset(scaled, aspectRatio, viewport) }));

@@ -1,7 +1,9 @@
 import type { MessagePage, MessageRead, ReadMarker } from '@jaras/api-client';
 
 export function getSortedMessages(pages: MessagePage[]): MessageRead[] {
-  return pages.flatMap((page) => page.items).sort((first, second) => first.sequence - second.sequence);
+  return pages
+    .flatMap((page) => page.items)
+    .sort((first, second) => first.sequence - second.sequence);
 }
 
 /** Adds `message` to the first page, which holds the newest messages, unless a page has it. */
