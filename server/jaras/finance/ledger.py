@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from jaras.core.clock import get_current_time
 from jaras.core.errors import ConflictError, NotFoundError
 from jaras.core.money import round_money
+from jaras.finance.events import publish_ledger_updated
 from jaras.finance.models import LedgerEntry, LedgerEntryType
 from jaras.finance.schemas import LedgerEntryCreate
 from jaras.notifications.alerts import notify_payout
@@ -31,6 +32,7 @@ def record_order_sale(session: AsyncSession, order: Order, commission_percent: D
         )
         for entry_type, amount in amounts.items()
     )
+    publish_ledger_updated(session, order.store_id)
 
 
 async def record_marketplace_entry(
@@ -48,6 +50,7 @@ async def record_marketplace_entry(
     )
     if entry is None:
         return await _load_recorded_entry(session, store_id, details)
+    publish_ledger_updated(session, store_id)
     if entry.type is LedgerEntryType.PAYOUT:
         await notify_payout(session, entry, currency)
     return entry
