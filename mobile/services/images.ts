@@ -37,7 +37,10 @@ async function saveResizedImage(
   longerSide: number,
   options: SaveOptions,
 ): Promise<ImageResult> {
-  const size = original.width >= original.height ? { width: longerSide } : { height: longerSide };
+  const { width, height } = original;
+  const scale = longerSide / Math.max(width, height);
+  // Given one side only, iOS draws at a fractional size, which blurs the last row of pixels.
+  const size = { width: Math.round(width * scale) || 1, height: Math.round(height * scale) || 1 };
   const image = await renderImage(ImageManipulator.manipulate(original).resize(size));
   try {
     return await image.saveAsync(options);

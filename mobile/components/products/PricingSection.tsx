@@ -42,4 +42,4 @@ export function PricingSection({ form }: { form: ProductForm }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ types: { flex: 1 } });
+const styles = StyleSheet.create({ types: { flex: 1, margin: 1 } });

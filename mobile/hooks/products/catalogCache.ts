@@ -16,6 +16,15 @@ import { createProductPredicate, type ProductCriteria } from '@/utils/products/s
 
 type ProductList = InfiniteData<ProductPage>;
 
+export function getQuickActionKey(kind: 'stock' | 'availability', productId?: string): string[] {
+  return productId ? ['products', kind, productId] : ['products', kind];
+}
+
+function hasRecentStockAdjustment(productId: string): boolean {
+  const mutationKey = getQuickActionKey('stock', productId);
+  return queryClient.getMutationCache().find({ mutationKey }) !== undefined;
+}
+
 function updateProductLists(
   storeId: string,
   updatePages: (pages: ProductPage[], criteria: ProductCriteria) => ProductPage[],
@@ -52,11 +61,14 @@ export function cacheProduct(product: ProductRead): void {
   );
   const categories = queryClient.getQueryData<CategoryRead[]>(getListCategoriesQueryKey(storeId));
   updateProductLists(storeId, (pages, criteria) => {
-    if (isOutdated(product, findProduct(pages, id))) {
+    const listedProduct = findProduct(pages, id);
+    if (isOutdated(product, listedProduct)) {
       return pages;
     }
+    // If a tap on + took its row out of the Sold out filter, the next tap would hit another row.
+    const isRetained = listedProduct !== undefined && hasRecentStockAdjustment(id);
     const isMatch = createProductPredicate(criteria);
-    return isMatch(product) ? upsertProduct(pages, product, categories ?? []) : removeProduct(pages, id);
+    return isRetained || isMatch(product) ? upsertProduct(pages, product, categories ?? []) : removeProduct(pages, id);
   });
 }
 

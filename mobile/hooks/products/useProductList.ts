@@ -5,7 +5,7 @@ import {
   type ProductCounts,
   type ProductRead,
 } from '@jaras/api-client';
-import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery } from '@tanstack/react-query';
+import { type QueryMeta, useInfiniteQuery, type UseInfiniteQueryResult, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
 
 import { useMembership } from '@/context/AccountContext';
@@ -29,7 +29,7 @@ interface ProductListResult {
   products: ProductRead[] | undefined;
 }
 
-function useProductsQuery(criteria: ProductCriteria, options: typeof PERSISTED_QUERY | { enabled: boolean }): ProductsQuery {
+function useProductsQuery(criteria: ProductCriteria, options: { gcTime: number; meta?: QueryMeta; enabled?: boolean }): ProductsQuery {
   const { storeId } = useMembership();
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
@@ -68,20 +68,22 @@ function useMidnightRefetch(): void {
   }, [today, storeId]);
 }
 
-/** Searches on the phone while it is offline or holds every product, and otherwise on the server. */
-export function useProductList({ search, filter }: ProductCriteria): ProductListResult {
+/** Searches on the server. Until it answers, and offline, the loaded products are searched. */
+export function useProductList({ search = '', filter }: ProductCriteria): ProductListResult {
   useMidnightRefetch();
   const isOffline = useIsOffline();
   const allProductsQuery = useAllProducts();
-  const isServerSearch = Boolean(search || filter) && allProductsQuery.hasNextPage && !isOffline;
-  const searchQuery = useProductsQuery({ search: search ?? '', filter }, { enabled: isServerSearch });
+  const isServerSearch = Boolean(search || filter) && !isOffline;
+  const searchQuery = useProductsQuery({ search, filter }, { enabled: isServerSearch, gcTime: 0 });
   const cachedMatches = useMemo(
     () => allProductsQuery.data?.filter(createProductPredicate({ search, filter })),
     [allProductsQuery.data, search, filter],
   );
-  return isServerSearch
-    ? { query: searchQuery, products: searchQuery.data }
-    : { query: allProductsQuery, products: cachedMatches };
+  if (!isServerSearch) {
+    return { query: allProductsQuery, products: cachedMatches };
+  }
+  const showsCachedMatches = searchQuery.isPending && Boolean(cachedMatches?.length);
+  return { query: searchQuery, products: showsCachedMatches ? cachedMatches : searchQuery.data };
 }
 
 export function useProductCounts(): ProductCounts | undefined {

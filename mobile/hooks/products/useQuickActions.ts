@@ -14,7 +14,7 @@ import { t } from '@/services/i18n';
 import { showErrorMessage } from '@/stores/snackbar';
 import { describeError } from '@/utils/errorMessages';
 
-import { cacheProduct, refetchCounts } from './catalogCache';
+import { cacheProduct, getQuickActionKey, refetchCounts } from './catalogCache';
 
 const MAX_STOCK_RETRY_COUNT = 2;
 
@@ -35,14 +35,14 @@ interface AvailabilityControls {
 
 /** One product's actions are sent one at a time, in the order of the taps. */
 function createQueueOptions(kind: keyof QuickActions, productId: string): { mutationKey: string[]; scope: { id: string } } {
-  return { mutationKey: ['products', kind, productId], scope: { id: productId } };
+  return { mutationKey: getQuickActionKey(kind, productId), scope: { id: productId } };
 }
 
 /** The product's most recent action of `kind` that the server has not answered yet. */
 function usePendingAction<Kind extends keyof QuickActions>(kind: Kind, productId: string): QuickActions[Kind] | undefined {
   // A change of `filters` is not applied until the next mutation, and recycled rows change product.
   const actions = useMutationState({
-    filters: { mutationKey: ['products', kind], status: 'pending' },
+    filters: { mutationKey: getQuickActionKey(kind), status: 'pending' },
     select: (mutation) => mutation.state.variables as QuickActions[Kind],
   });
   return actions.filter((action) => action.product.id === productId).pop();

@@ -33,7 +33,7 @@ export const products = {
     stepper: 'stock of {{name}}',
     changeFailed: "Couldn't change the stock of {{name}}. {{reason}}",
     track: 'Track stock',
-    trackHint: 'Counts down with each order and sells out at 0',
+    trackHint: 'Counts down and sells out at 0',
     quantity: 'Quantity in stock',
     reserved: '{{qty}} reserved',
     reservedNotice_one:

@@ -10,6 +10,7 @@ import {
   fillField,
   mockCatalog,
   pressControl,
+  PRODUCT_URL,
   PRODUCTS_URL,
   receiveProductChange,
   receiveProductDeletion,
@@ -33,6 +34,12 @@ async function renderLargeCatalog() {
   await renderApp('/products');
   await settleRequests();
   await settleRequests();
+}
+
+async function renderSoldOutFilter() {
+  mockCatalog([buildTrackedProduct(0, { stockLevel: 'sold_out', soldOut: true })]);
+  await renderApp('/products');
+  await pressControl('Sold out', 'radio');
 }
 
 async function searchProducts(text: string) {
@@ -131,6 +138,24 @@ test('a product added elsewhere appears', async () => {
   await receiveProductChange(buildProduct({ id: 'c', name: 'Tea' }));
 
   expect(getProductNames()).toContain('Tea');
+});
+
+test('a product restocked elsewhere leaves the Sold out filter', async () => {
+  await renderSoldOutFilter();
+
+  await receiveProductChange(buildTrackedProduct(9));
+
+  expect(getProductNames()).toEqual([]);
+});
+
+test('a product restocked with + stays in the Sold out filter for further taps', async () => {
+  api.onPost(`${PRODUCT_URL}/stock-adjustments`).reply(200, buildTrackedProduct(1));
+  await renderSoldOutFilter();
+
+  await pressControl('Increase stock of Hummus');
+  await receiveProductChange(buildTrackedProduct(1));
+
+  expect(getProductNames()).toEqual(['Hummus']);
 });
 
 test('a product deleted elsewhere disappears', async () => {

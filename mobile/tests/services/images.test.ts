@@ -40,10 +40,9 @@ function mockGalleryImage(originalSize: Size, mimeType: string, bytesPerPixel = 
   (ImageManipulator.manipulate as jest.Mock).mockImplementation(() => {
     let size = originalSize;
     return createNativeObject({
-      resize({ width = 0, height = 0 }) {
-        const scale = width / size.width || height / size.height;
-        size = { width: Math.round(size.width * scale), height: Math.round(size.height * scale) };
-        return this;
+      resize(targetSize: Size) {
+ size = targetSize;
+ return this;
       },
       renderAsync: async () => createImage(size),
     });
