@@ -8,13 +8,12 @@ import {
   CATEGORIES_URL,
   fillField,
   mockCatalog,
-  pressControl,
   PRODUCT_URL,
   PRODUCTS_URL,
   receiveProductChange,
   receiveProductDeletion,
 } from '../support/products';
-import { renderApp, setNetworkState, settleRequests } from '../support/renderApp';
+import { pressControl, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
 
 const DESCRIPTION_LABEL = 'Description (optional)';
 

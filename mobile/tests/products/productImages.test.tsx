@@ -4,8 +4,8 @@ import type { AxiosProgressEvent } from 'axios';
 import { chooseImages } from '@/services/images';
 
 import { api, getRequestBodies } from '../support/api';
-import { buildProduct, fillField, mockCatalog, pressControl, PRODUCT_URL } from '../support/products';
-import { renderApp } from '../support/renderApp';
+import { buildProduct, fillField, mockCatalog, PRODUCT_URL } from '../support/products';
+import { pressControl, renderApp } from '../support/renderApp';
 
 jest.mock('@/services/images', () => ({
   ...jest.requireActual('@/services/images'),

@@ -9,13 +9,12 @@ import {
   countListRequests,
   fillField,
   mockCatalog,
-  pressControl,
   PRODUCT_URL,
   PRODUCTS_URL,
   receiveProductChange,
   receiveProductDeletion,
 } from '../support/products';
-import { advanceTime, receiveFrame, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
+import { advanceTime, pressControl, receiveFrame, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
 
 const CATEGORIES_FRAME = { type: 'categories.updated', data: { storeId: STORE_ID } } as const;
 const smallCatalog = [

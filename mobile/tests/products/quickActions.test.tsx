@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { STORE_ID } from '../support/account';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
-import { buildProduct, buildTrackedProduct, mockCatalog, pressControl, PRODUCT_URL } from '../support/products';
-import { advanceTime, renderApp, setNetworkState } from '../support/renderApp';
+import { buildAvailability } from '../support/hours';
+import { buildProduct, buildTrackedProduct, mockCatalog, PRODUCT_URL } from '../support/products';
+import { advanceTime, pressControl, renderApp, setNetworkState } from '../support/renderApp';
 
 const STOCK_URL = `${PRODUCT_URL}/stock-adjustments`;
 const AVAILABILITY_URL = `${PRODUCT_URL}/availability`;
@@ -63,7 +64,7 @@ test.each([
   [/Back tomorrow at 8:00.AM/, true],
   [/Until I switch it back on/, false],
 ])('the option %s switches a product off with restOfToday=%s', async (optionName, restOfToday) => {
-  api.onGet(`/stores/${STORE_ID}/availability`).reply(200, { restOfTodayEndsAt: NEXT_OPENING });
+  api.onGet(`/stores/${STORE_ID}/availability`).reply(200, buildAvailability({ restOfTodayEndsAt: NEXT_OPENING }));
   api.onPut(AVAILABILITY_URL).reply(200, buildProduct({ available: false }));
   await renderProduct();
 

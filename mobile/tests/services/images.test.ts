@@ -41,8 +41,8 @@ function mockGalleryImage(originalSize: Size, mimeType: string, bytesPerPixel = 
     let size = originalSize;
     return createNativeObject({
       resize(targetSize: Size) {
- size = targetSize;
- return this;
+        size = targetSize;
+        return this;
       },
       renderAsync: async () => createImage(size),
     });

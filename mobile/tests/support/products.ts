@@ -82,11 +82,6 @@ export async function receiveProductDeletion(productId: string) {
   await receiveProductFrame(productId);
 }
 
-export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settleRequests();
-}
-
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await settleRequests();
