@@ -1,6 +1,6 @@
 export interface HtmlDocument {
   html: string;
-  /** In points, 72 to the inch. */
+  /** In whole points, 72 to the inch. The page has no margins, so `html` supplies its own. */
   pageSize: { width: number; height: number };
 }
 

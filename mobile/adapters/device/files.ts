@@ -2,10 +2,35 @@ import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileAdapter } from '@/adapters/files';
+import type { FileAdapter, RemoteFile } from '@/adapters/files';
 
 // iOS rejects with this code when the user closes the print dialog.
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
+// Android's WebView otherwise follows the system's text size, which would overflow the page.
+const PDF_TEXT_ZOOM_PERCENT = 100;
+const DOWNLOAD_IDLE_TIMEOUT_MS = 15_000;
+
+/** Rejects on a status other than 2xx, or when no data arrives for `DOWNLOAD_IDLE_TIMEOUT_MS`. */
+async function downloadToCache({ url, headers, fileName }: RemoteFile): Promise<File> {
+  const controller = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function restartTimer(): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => controller.abort(), DOWNLOAD_IDLE_TIMEOUT_MS);
+  }
+
+  restartTimer();
+  try {
+    return await File.downloadFileAsync(url, new File(Paths.cache, fileName), {
+      headers,
+      idempotent: true,
+      signal: controller.signal,
+      onProgress: restartTimer,
+    });
+  } finally {
+    clearTimeout(timer);
+  }
+}
 
 export const deviceFiles: FileAdapter = {
   async createUploadPart(uri) {
@@ -36,15 +61,14 @@ export const deviceFiles: FileAdapter = {
   },
 
   async shareDocumentAsPdf({ html, pageSize }, fileName) {
-    const { uri } = await printToFileAsync({ html, ...pageSize });
+    const { uri } = await printToFileAsync({ html, ...pageSize, textZoom: PDF_TEXT_ZOOM_PERCENT });
     const namedFile = new File(Paths.cache, fileName);
     await new File(uri).move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, { mimeType: 'application/pdf' });
   },
 
-  async shareRemoteFile({ url, headers, fileName, mimeType }) {
-    const destination = new File(Paths.cache, fileName);
-    await File.downloadFileAsync(url, destination, { headers, idempotent: true });
-    await shareAsync(destination.uri, { mimeType });
+  async shareRemoteFile(remoteFile) {
+    const { uri } = await downloadToCache(remoteFile);
+    await shareAsync(uri, { mimeType: remoteFile.mimeType });
   },
 };

@@ -20,7 +20,8 @@ interface FileMenuButtonProps {
   /** The button's label and the sheet's title. */
   title: string;
   subtitle: string;
-  options: FileMenuOption[];
+  /** Undefined until the document has loaded, which disables the button. */
+  options: FileMenuOption[] | undefined;
   failureMessage: string;
 }
 
@@ -40,10 +41,10 @@ export function FileMenuButton({
         icon={icon}
         variant="onDark"
         label={title}
-        isLoading={isPending}
+        isDisabled={!options} isLoading={isPending}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
+      {isOpen && options && (
         <Sheet title={title} subtitle={subtitle} onClose={() => setIsOpen(false)}>
           {options.map(({ action, ...rowProps }) => (
             <NavigationRow

@@ -4,12 +4,12 @@ import BigNumber from 'bignumber.js';
 import type { HtmlDocument } from '@/adapters/files';
 import { t } from '@/services/i18n';
 import { joinParts } from '@/utils/bidi';
-import { formatCalendarDate, formatClockTime, formatTimeOfDay } from '@/utils/dateFormat';
+import { formatClockTime } from '@/utils/dateFormat';
 import { formatAmount, formatMoney, formatOrderNumber } from '@/utils/numberFormat';
 import { getStageLabel } from '@/utils/orders/stages';
-import { getWallClock } from '@/utils/storeTime';
 
 import { html, type Markup, renderPage } from './markup';
+import { formatTimestamp } from './timestamp';
 
 /** 80 mm. */
 const PAGE_WIDTH_POINTS = 227;
@@ -93,12 +93,11 @@ export function createTicketDocument(
   { storeName, storeTimezone }: AccountMembership,
 ): HtmlDocument {
   const number = formatOrderNumber(order.number);
-  const { date, time } = getWallClock(order.createdAt, storeTimezone);
   const fulfilment = t(`orders.fulfilment.${order.fulfilment}`);
   const body = html`
     <header>
       <b><bdi>${storeName}</bdi></b>
-      <p>${joinParts(formatCalendarDate(date, 'd MMMM yyyy'), formatTimeOfDay(time))}</p>
+      <p>${formatTimestamp(order.createdAt, storeTimezone)}</p>
       <h1>${number}</h1>
       <h2>${joinParts(fulfilment, formatTicketStatus(order, storeTimezone))}</h2>
     </header>
