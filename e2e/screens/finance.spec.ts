@@ -36,7 +36,9 @@ test('finance of a busy store', async ({ openApp, t }) => {
 });
 
 test('finance of a new store', async ({ openApp, context, page, t }) => {
-  const owner = await createOwner({ name: 'مطاعم ومخابز بيت الشاورما الشامية الأصيلة - فرع العليا' });
+  const owner = await createOwner({
+    name: 'مطاعم ومخابز بيت الشاورما الشامية الأصيلة - فرع العليا',
+  });
   await page.route('**/stores/*/{statement,ledger}*', (route) => route.fulfill({ status: 503 }));
   await openApp(owner, '/finance');
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();

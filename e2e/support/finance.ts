@@ -5,8 +5,16 @@ import { readFile } from 'node:fs/promises';
 
 import { marketplaceRequest, type Member, signInDemoOwner } from './actors';
 
-export function recordLedgerEntry(owner: Member, type: api.LedgerEntryCreate['type'], amount: string) {
-  return api.createLedgerEntry(owner.storeId, { type, amount, requestId: randomUUID() }, marketplaceRequest);
+export function recordLedgerEntry(
+  owner: Member,
+  type: api.LedgerEntryCreate['type'],
+  amount: string,
+) {
+  return api.createLedgerEntry(
+    owner.storeId,
+    { type, amount, requestId: randomUUID() },
+    marketplaceRequest,
+  );
 }
 
 /** The seeded store's owner, with its latest invoice and that invoice's month. */
@@ -22,5 +30,8 @@ export async function downloadFile(page: Page, buttonName: string) {
     page.waitForEvent('download'),
     page.getByRole('button', { name: buttonName }).click(),
   ]);
-  return { fileName: download.suggestedFilename(), content: await readFile(await download.path(), 'utf8') };
+  return {
+    fileName: download.suggestedFilename(),
+    content: await readFile(await download.path(), 'utf8'),
+  };
 }

@@ -50,7 +50,12 @@ export function BalanceSummary({ balance, currency, lastPayout }: Balance): Reac
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', padding: spacing.card, borderRadius: radii.card, backgroundColor: colors.primary },
+  summary: {
+    alignItems: 'center',
+    padding: spacing.card,
+    borderRadius: radii.card,
+    backgroundColor: colors.primary,
+  },
   money: { maxWidth: '100%', flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   digits: { flexShrink: 1 },
 });

@@ -49,8 +49,14 @@ export function CommissionInvoiceCard({ invoice }: { invoice: InvoiceRead }): Re
         label={joinParts(t('finance.totals.sales'), t('finance.orderCount', { count: orderCount }))}
         value={formatMoney(invoice.sales, currency)}
       />
-      <ValueRow label={t('finance.totals.commission')} value={formatMoney(invoice.total, currency)} isEmphasized />
-      {!invoice.isPdfReady && <Notice tone="amber" icon="clock" message={t('finance.invoices.preparing')} />}
+      <ValueRow
+        label={t('finance.totals.commission')}
+        value={formatMoney(invoice.total, currency)}
+        isEmphasized
+      />
+      {!invoice.isPdfReady && (
+        <Notice tone="amber" icon="clock" message={t('finance.invoices.preparing')} />
+      )}
     </Card>
   );
 }

@@ -28,7 +28,9 @@ export function DailySalesChart({ days }: { days: StatementDay[] }): ReactNode {
   const groups = days.map((day) => ({
     key: day.date,
     label: describeDay(day),
-    bars: [{ value: Number(day.sales), color: day === selectedDay ? colors.hero : tones.blue.border }],
+    bars: [
+      { value: Number(day.sales), color: day === selectedDay ? colors.hero : tones.blue.border },
+    ],
   }));
   return (
     <>

@@ -41,7 +41,8 @@ export function FileMenuButton({
         icon={icon}
         variant="onDark"
         label={title}
-        isDisabled={!options} isLoading={isPending}
+        isDisabled={!options}
+        isLoading={isPending}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && options && (

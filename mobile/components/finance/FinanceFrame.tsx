@@ -13,7 +13,17 @@ interface FinanceFrameProps {
 export function FinanceFrame({ action, children }: FinanceFrameProps): ReactNode {
   const { storeName } = useMembership();
   return (
-    <Screen title={t('common.tabs.finance')} subtitle={storeName} leading={null} actions={<>{action}<NotificationBell /></>}>
+    <Screen
+      title={t('common.tabs.finance')}
+      subtitle={storeName}
+      leading={null}
+      actions={
+        <>
+          {action}
+          <NotificationBell />
+        </>
+      }
+    >
       {children}
     </Screen>
   );

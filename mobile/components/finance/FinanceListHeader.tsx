@@ -18,7 +18,11 @@ interface FinanceListHeaderProps {
   onChangeSection: (section: FinanceSection) => void;
 }
 
-export function FinanceListHeader({ balance, section, onChangeSection }: FinanceListHeaderProps): ReactNode {
+export function FinanceListHeader({
+  balance,
+  section,
+  onChangeSection,
+}: FinanceListHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <BalanceSummary {...balance} />

@@ -20,7 +20,13 @@ export function InvoiceList({ header }: { header: ReactElement }): ReactNode {
       keyExtractor={(invoice) => invoice.id}
       renderItem={({ item }) => <CommissionInvoiceCard invoice={item} />}
       ListHeaderComponent={header}
-      emptyState={<EmptyState icon="file-text" title={t('finance.invoices.emptyTitle')} hint={t('finance.invoices.emptyHint')} />}
+      emptyState={
+        <EmptyState
+          icon="file-text"
+          title={t('finance.invoices.emptyTitle')}
+          hint={t('finance.invoices.emptyHint')}
+        />
+      }
       {...refreshProps}
     />
   );

@@ -38,7 +38,10 @@ export function LedgerEntryRow({ entry, isFirst, isLast }: LedgerEntryRowProps):
   const amountTone = new BigNumber(amount).lt(0) ? tones.red : tones.green;
   const content = (
     <ListRow
-      title={joinParts(t(`finance.entryTypes.${type}`), orderNumber ? formatOrderNumber(orderNumber) : null)}
+      title={joinParts(
+        t(`finance.entryTypes.${type}`),
+        orderNumber ? formatOrderNumber(orderNumber) : null,
+      )}
       subtitle={formatPastInstant(at, storeTimezone)}
       leading={<IconTile {...APPEARANCE_BY_TYPE[type]} size={36} isRound />}
       trailing={
@@ -72,7 +75,15 @@ const styles = StyleSheet.create({
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
-  firstRow: { borderTopWidth: sizes.border, borderTopStartRadius: radii.card, borderTopEndRadius: radii.card },
-  lastRow: { borderBottomWidth: sizes.border, borderBottomStartRadius: radii.card, borderBottomEndRadius: radii.card },
+  firstRow: {
+    borderTopWidth: sizes.border,
+    borderTopStartRadius: radii.card,
+    borderTopEndRadius: radii.card,
+  },
+  lastRow: {
+    borderBottomWidth: sizes.border,
+    borderBottomStartRadius: radii.card,
+    borderBottomEndRadius: radii.card,
+  },
   content: { paddingVertical: 10 },
 });

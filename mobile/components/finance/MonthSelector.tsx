@@ -38,7 +38,11 @@ export function MonthSelector({ months, month, onChangeMonth }: MonthSelectorPro
   return (
     <View style={styles.selector}>
       {renderStepButton('previous')}
-      <Touchable accessibilityHint={t('finance.month.choose')} onPress={() => setIsSheetOpen(true)} style={styles.month}>
+      <Touchable
+        accessibilityHint={t('finance.month.choose')}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.month}
+      >
         <AppText variant="cardTitle">{formatMonth(month)}</AppText>
         <Icon name="chevron-down" size={16} color={colors.textMuted} />
       </Touchable>
@@ -63,6 +67,10 @@ export function MonthSelector({ months, month, onChangeMonth }: MonthSelectorPro
 }
 
 const styles = StyleSheet.create({
-  selector: { flexDirection: 'row', marginHorizontal: -spacing.gap, marginVertical: -spacing.tight },
+  selector: {
+    flexDirection: 'row',
+    marginHorizontal: -spacing.gap,
+    marginVertical: -spacing.tight,
+  },
   month: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
 });

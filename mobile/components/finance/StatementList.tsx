@@ -9,7 +9,11 @@ import { QueryList } from '@/components/ui/QueryList';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { spacing } from '@/constants/theme';
 import { useMembership } from '@/context/AccountContext';
-import { invalidateFinanceQueries, useLedgerEntries, useStatement } from '@/hooks/finance/useFinanceQueries';
+import {
+  invalidateFinanceQueries,
+  useLedgerEntries,
+  useStatement,
+} from '@/hooks/finance/useFinanceQueries';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { t } from '@/services/i18n';
 import { CLOSING_BALANCE_TERMS } from '@/utils/finance/totals';
@@ -28,7 +32,11 @@ function StatementFigures({ statement }: { statement: Statement }): ReactNode {
     <>
       <DailySalesChart days={statement.days} />
       {CLOSING_BALANCE_TERMS.map((field) => (
-        <ValueRow key={field} label={t(`finance.totals.${field}`)} value={formatAmount(statement[field])} />
+        <ValueRow
+          key={field}
+          label={t(`finance.totals.${field}`)}
+          value={formatAmount(statement[field])}
+        />
       ))}
       <Divider />
       <ValueRow
@@ -58,7 +66,11 @@ export function StatementList({ header, ...selectorProps }: StatementListProps):
       items={entries}
       keyExtractor={(entry) => entry.id}
       renderItem={({ item }) => (
-        <LedgerEntryRow entry={item} isFirst={item === entries?.[0]} isLast={item === entries?.at(-1)} />
+        <LedgerEntryRow
+          entry={item}
+          isFirst={item === entries?.[0]}
+          isLast={item === entries?.at(-1)}
+        />
       )}
       ItemSeparatorComponent={null}
       ListHeaderComponent={
@@ -71,7 +83,11 @@ export function StatementList({ header, ...selectorProps }: StatementListProps):
         </>
       }
       emptyState={
-        <EmptyState icon="credit-card" title={t('finance.statement.emptyTitle')} hint={t('finance.statement.emptyHint')} />
+        <EmptyState
+          icon="credit-card"
+          title={t('finance.statement.emptyTitle')}
+          hint={t('finance.statement.emptyHint')}
+        />
       }
       {...refreshProps}
     />

@@ -20,23 +20,31 @@ export function StatementShareButton({ month }: { month: string }): ReactNode {
       title={t('finance.statement.share')}
       subtitle={formatMonth(month)}
       failureMessage={t('finance.statement.shareFailed')}
-      options={statement && [
-        {
-          icon: 'file-text',
-          tone: 'red',
-          title: t('finance.statement.pdf'),
-          subtitle: t('finance.statement.pdfHint'),
-          action: (files) =>
-            files.shareDocumentAsPdf(createStatementDocument(statement, membership, dataUpdatedAt), `statement-${month}.pdf`),
-        },
-        {
-          icon: 'grid',
-          tone: 'green',
-          title: t('finance.statement.csv'),
-          subtitle: t(isOffline ? 'finance.statement.csvOfflineHint' : 'finance.statement.csvHint'),
-          action: (files) => files.shareRemoteFile(getStatementCsvFile(membership.storeId, month)),
-        },
-      ]}
+      options={
+        statement && [
+          {
+            icon: 'file-text',
+            tone: 'red',
+            title: t('finance.statement.pdf'),
+            subtitle: t('finance.statement.pdfHint'),
+            action: (files) =>
+              files.shareDocumentAsPdf(
+                createStatementDocument(statement, membership, dataUpdatedAt),
+                `statement-${month}.pdf`,
+              ),
+          },
+          {
+            icon: 'grid',
+            tone: 'green',
+            title: t('finance.statement.csv'),
+            subtitle: t(
+              isOffline ? 'finance.statement.csvOfflineHint' : 'finance.statement.csvHint',
+            ),
+            action: (files) =>
+              files.shareRemoteFile(getStatementCsvFile(membership.storeId, month)),
+          },
+        ]
+      }
     />
   );
 }

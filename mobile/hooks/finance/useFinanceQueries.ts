@@ -12,7 +12,12 @@ import {
   listLedgerEntries,
   type Statement,
 } from '@jaras/api-client';
-import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { useMembership } from '@/context/AccountContext';
@@ -34,7 +39,10 @@ export function useBalance(): UseQueryResult<Balance> {
 
 export function useStatement(month: string): UseQueryResult<Statement> {
   const { storeId } = useMembership();
-  return useQuery({ ...getGetStatementQueryOptions(storeId, { month }), ...useFinanceQueryOptions() });
+  return useQuery({
+    ...getGetStatementQueryOptions(storeId, { month }),
+    ...useFinanceQueryOptions(),
+  });
 }
 
 export function useLedgerEntries(month: string): UseInfiniteQueryResult<LedgerEntryRead[]> {
@@ -43,7 +51,8 @@ export function useLedgerEntries(month: string): UseInfiniteQueryResult<LedgerEn
     ...CURSOR_PAGINATION,
     ...useFinanceQueryOptions(),
     queryKey: getListLedgerEntriesQueryKey(storeId, { month }),
-    queryFn: ({ pageParam, signal }) => listLedgerEntries(storeId, { month, cursor: pageParam }, undefined, signal),
+    queryFn: ({ pageParam, signal }) =>
+      listLedgerEntries(storeId, { month, cursor: pageParam }, undefined, signal),
     select: flattenPages<LedgerEntryRead>,
   });
 }
@@ -54,7 +63,8 @@ export function useInvoices(): UseInfiniteQueryResult<InvoiceRead[]> {
     ...CURSOR_PAGINATION,
     ...useFinanceQueryOptions(),
     queryKey: getListInvoicesQueryKey(storeId),
-    queryFn: ({ pageParam, signal }) => listInvoices(storeId, { cursor: pageParam }, undefined, signal),
+    queryFn: ({ pageParam, signal }) =>
+      listInvoices(storeId, { cursor: pageParam }, undefined, signal),
     select: flattenPages<InvoiceRead>,
     // No frame announces a rendered PDF.
     refetchInterval: ({ state: { data } }) =>

@@ -14,7 +14,12 @@ export const finance = {
     adjustments: 'Adjustments',
     closingBalance: 'Closing balance',
   },
-  entryTypes: { sale: 'Sale', commission: 'Commission', payout: 'Payout', adjustment: 'Adjustment' },
+  entryTypes: {
+    sale: 'Sale',
+    commission: 'Commission',
+    payout: 'Payout',
+    adjustment: 'Adjustment',
+  },
   statement: {
     emptyTitle: 'No activity this month',
     emptyHint: 'Each completed order shows here as a sale and its commission.',

@@ -30,6 +30,7 @@ const STYLESHEET = `
   dd { font-size: 16px; font-weight: 700; line-height: 22px; }
   th, td { padding: 1.5px 8px; border-bottom: 1px solid ${colors.mutedFill}; }
   thead, tfoot { background: ${colors.screen}; font-weight: 700; line-height: 22px; }
+  .number { direction: ltr; } /* Aligns the decimal points of a column in Arabic too. */
   footer { margin-top: 12px; color: ${colors.textMuted}; }
 `;
 
@@ -46,8 +47,13 @@ function renderTotalsRow(label: string, totals: Statement | StatementDay): Marku
 }
 
 function renderDayTable(statement: Statement): Markup {
-  const headings = [t('common.tabs.orders'), ...ENTRY_TOTAL_FIELDS.map((field) => t(`finance.totals.${field}`))];
-  const dayRows = statement.days.filter(hasEntries).map((day) => renderTotalsRow(formatCalendarDate(day.date, 'd MMMM'), day));
+  const headings = [
+    t('common.tabs.orders'),
+    ...ENTRY_TOTAL_FIELDS.map((field) => t(`finance.totals.${field}`)),
+  ];
+  const dayRows = statement.days
+    .filter(hasEntries)
+    .map((day) => renderTotalsRow(formatCalendarDate(day.date, 'd MMMM'), day));
   return html`<table>
     <thead>
       <tr>
@@ -55,8 +61,12 @@ function renderDayTable(statement: Statement): Markup {
         ${headings.map((heading) => html`<th class="number">${heading}</th>`)}
       </tr>
     </thead>
-    <tbody>${dayRows}</tbody>
-    <tfoot>${renderTotalsRow(t('finance.statement.total'), statement)}</tfoot>
+    <tbody>
+      ${dayRows}
+    </tbody>
+    <tfoot>
+      ${renderTotalsRow(t('finance.statement.total'), statement)}
+    </tfoot>
   </table>`;
 }
 
@@ -69,10 +79,11 @@ export function createStatementDocument(
   const heading = t('finance.sections.statement');
   const month = formatMonth(statement.month);
   const summaryItems = [...CLOSING_BALANCE_TERMS, 'closingBalance' as const].map(
-    (field) => html`<div class="${field}">
-      <dt>${t(`finance.totals.${field}`)}</dt>
-      <dd>${formatMoney(statement[field], statement.currency)}</dd>
-    </div>`,
+    (field) =>
+      html`<div class="${field}">
+        <dt>${t(`finance.totals.${field}`)}</dt>
+        <dd>${formatMoney(statement[field], statement.currency)}</dd>
+      </div>`,
   );
   const footnote = t('finance.statement.footnote', {
     currency: getCurrencySymbol(statement.currency),
@@ -80,7 +91,10 @@ export function createStatementDocument(
   });
   const body = html`
     <header>
-      <hgroup><h1>${heading}</h1><p>${month}</p></hgroup>
+      <hgroup>
+        <h1>${heading}</h1>
+        <p>${month}</p>
+      </hgroup>
       <h2><bdi>${storeName}</bdi></h2>
     </header>
     <dl>${summaryItems}</dl>

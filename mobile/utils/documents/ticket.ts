@@ -13,7 +13,7 @@ import { formatTimestamp } from './timestamp';
 
 /** 80 mm. */
 const PAGE_WIDTH_POINTS = 227;
-const FIXED_HEIGHT_POINTS = 270;
+const FIXED_HEIGHT_POINTS = 250;
 const LINE_HEIGHT_POINTS = 16;
 const ITEM_PADDING_POINTS = 5;
 const CHARACTERS_PER_LINE = 18;
