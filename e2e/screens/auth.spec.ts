@@ -1,3 +1,4 @@
+import { createEmailAddress, PASSWORD } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
@@ -12,4 +13,31 @@ test('create account with errors', async ({ openApp, t }) => {
   await page.getByRole('button', { name: t('auth.createAccount.submit') }).click();
   await expect(page.getByText(t('validation.required'))).toBeVisible();
   await captureScreen(page, 'create-account-errors');
+});
+
+test('redeem an invite', async ({ openApp, t }) => {
+  const page = await openApp(null, '/redeem-invite');
+  const codeField = page.getByRole('textbox', { name: t('auth.code.invite') });
+  await codeField.fill('K7W');
+  await captureScreen(page, 'redeem-invite');
+
+  await codeField.fill('K7W2QX');
+  await page.getByRole('switch').click();
+  await page.getByRole('textbox', { name: t('auth.email') }).fill(createEmailAddress());
+  await page.getByRole('textbox', { name: t('auth.password') }).fill(PASSWORD);
+  await page.getByRole('button', { name: t('auth.invite.submit') }).click();
+  await expect(page.getByText(t('errors.invalid_invite'))).toBeVisible();
+  await captureScreen(page, 'redeem-invite-error');
+});
+
+test('reset a password', async ({ openApp, t }) => {
+  const page = await openApp(null, '/reset-password');
+  await page.getByRole('textbox', { name: t('auth.email') }).fill(createEmailAddress());
+  await captureScreen(page, 'reset-request');
+
+  await page.getByRole('button', { name: t('auth.resetRequest.submit') }).click();
+  await page.getByLabel(t('auth.code.reset')).fill('0429');
+  await page.getByRole('button', { name: t('auth.reset.submit') }).click();
+  await expect(page.getByText(t('auth.code.incomplete'))).toBeVisible();
+  await captureScreen(page, 'reset-password-errors');
 });
