@@ -1,5 +1,4 @@
 import { getGetOrderQueryKey, getListNotificationsQueryKey } from '@jaras/api-client';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
@@ -10,8 +9,8 @@ import { PERSISTED_QUERY, startQueryPersistence } from '@/services/queryPersiste
 import { buildMembership, buildStore, STORE_ID, USER_ID } from '../support/account';
 import { api } from '../support/api';
 import { buildOrder } from '../support/orders';
-import { advanceTime, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
-import { cafeMembership, fillFields, mockMemberships, receiveMemberships } from '../support/team';
+import { pressControl, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
+import { cafeMembership, fillFields, mockMemberships, readStoredData, receiveMemberships } from '../support/team';
 
 const memberships = [buildMembership({ role: 'staff' }), cafeMembership];
 const productsMembership = buildMembership({ role: 'staff', permissions: ['products'] });
@@ -22,11 +21,6 @@ function cacheOrder(id: string, storeId: string) {
     queryFn: () => buildOrder({ id, storeId }),
     ...PERSISTED_QUERY,
   });
-}
-
-async function readStoredData() {
-  await advanceTime(3000);
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
 test.each([
@@ -82,6 +76,16 @@ test('a removal while offline is applied after reconnecting', async () => {
 
   expect(screen.getByText('You no longer have access to Bayt Al Shawarma.')).toBeOnTheScreen();
   expect(app.getPathname()).toBe('/create-store');
+});
+
+test('a loss cancels the open confirmation', async () => {
+  await renderApp('/account/leave-store', { memberships });
+  await pressControl('Leave store: Bayt Al Shawarma');
+  expect(screen.getByText('Leave Bayt Al Shawarma?')).toBeOnTheScreen();
+
+  await receiveMemberships([cafeMembership]);
+
+  expect(screen.queryByText('Leave Bayt Al Shawarma?')).toBeNull();
 });
 
 describe('with an unsaved store form', () => {

@@ -5,8 +5,8 @@ import { usePreferencesStore } from '@/stores/preferences';
 import { buildAccount, buildMembership } from '../support/account';
 import { testAdapters } from '../support/adapters';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
-import { renderApp } from '../support/renderApp';
-import { cafeMembership, fillFields, pressControl } from '../support/team';
+import { pressControl, renderApp } from '../support/renderApp';
+import { cafeMembership, fillFields } from '../support/team';
 
 async function submitPasswordChange() {
   const app = await renderApp('/account');

@@ -1,10 +1,8 @@
-import { requireNativeModule } from 'expo';
+import nativeStore from 'expo-secure-store/build/ExpoSecureStore';
 
 import { secureTokenStorage } from '@/adapters/device/tokenStorage';
 
 // The preset mocks only the native module, so expo-secure-store's own key validation runs.
-const nativeStore = requireNativeModule('ExpoSecureStore');
-
 beforeEach(() => {
   const entries = new Map<string, string>();
   nativeStore.getValueWithKeyAsync.mockImplementation((key: string) => entries.get(key) ?? null);

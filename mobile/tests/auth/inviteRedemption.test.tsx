@@ -6,8 +6,8 @@ import { usePreferencesStore } from '@/stores/preferences';
 
 import { buildMembership } from '../support/account';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
-import { renderApp } from '../support/renderApp';
-import { cafeMembership, fillFields, mockMemberships, pressControl } from '../support/team';
+import { pressControl, renderApp } from '../support/renderApp';
+import { cafeMembership, fillFields, mockMemberships } from '../support/team';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 

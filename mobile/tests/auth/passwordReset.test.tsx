@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
-import { renderApp } from '../support/renderApp';
-import { fillFields, pressControl } from '../support/team';
+import { pressControl, renderApp } from '../support/renderApp';
+import { fillFields } from '../support/team';
 
 const email = 'huda+shop@example.com';
 

@@ -1,9 +1,10 @@
 import type { AccountMembership, InviteRead, MembershipRead } from '@jaras/api-client';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAccount, buildMembership, STORE_ID, USER_ID } from './account';
 import { api, buildPage } from './api';
-import { receiveFrame, settleRequests } from './renderApp';
+import { advanceTime, receiveFrame } from './renderApp';
 
 export const cafeMembership = buildMembership({
   id: 'cafe-membership',
@@ -62,7 +63,9 @@ export function fillFields(textsByLabel: Record<string, string>) {
   }
 }
 
-export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settleRequests();
+/** Everything in AsyncStorage, once the delayed cache write has run. */
+export async function readStoredData() {
+  await advanceTime(3000);
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
+

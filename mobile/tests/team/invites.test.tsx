@@ -4,8 +4,8 @@ import { Share } from 'react-native';
 
 import { STORE_ID } from '../support/account';
 import { api, getRequestBodies } from '../support/api';
-import { receiveFrame, renderApp } from '../support/renderApp';
-import { buildInvite, buildMember, fillFields, mockTeam, pressControl } from '../support/team';
+import { pressControl, receiveFrame, renderApp } from '../support/renderApp';
+import { buildInvite, buildMember, fillFields, mockTeam } from '../support/team';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { STORE_ID } from '../support/account';
 import { api, buildErrorBody } from '../support/api';
-import { receiveFrame, renderApp, setNetworkState } from '../support/renderApp';
-import { buildMember, mockTeam, pressControl } from '../support/team';
+import { pressControl, receiveFrame, renderApp, setNetworkState } from '../support/renderApp';
+import { buildMember, mockTeam } from '../support/team';
 
 const MEMBER_URL = '/memberships/membership-2';
 
