@@ -40,7 +40,9 @@ test('an owner archives the store and deletes the account', async ({ openApp }) 
   await page.getByRole('button', { name: 'Delete for good' }).click();
 
   await expect(page).toHaveURL('/sign-in');
-  await expect(signIn({ email: owner.email, password: PASSWORD })).rejects.toThrow('invalid_credentials');
+  await expect(signIn({ email: owner.email, password: PASSWORD })).rejects.toThrow(
+    'invalid_credentials',
+  );
 });
 
 test.describe('in Arabic', () => {

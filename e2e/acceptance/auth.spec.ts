@@ -4,7 +4,10 @@ import { createOwner } from '../support/actors';
 import { expect, test } from '../support/fixtures';
 import { waitForMail } from '../support/mails';
 
-test('a password reset signs this phone in and the other one out', async ({ openApp, openSecondDevice }) => {
+test('a password reset signs this phone in and the other one out', async ({
+  openApp,
+  openSecondDevice,
+}) => {
   const owner = await createOwner();
   const otherPage = await openSecondDevice(owner, '/account');
   await expect(otherPage.getByText(owner.email)).toBeVisible();
@@ -19,5 +22,7 @@ test('a password reset signs this phone in and the other one out', async ({ open
 
   await expect(page.getByRole('tab', { name: 'Products' })).toBeVisible();
   await expect(otherPage).toHaveURL('/sign-in');
-  expect(await signIn({ email: owner.email, password: 'another-password' })).toHaveProperty('token');
+  expect(await signIn({ email: owner.email, password: 'another-password' })).toHaveProperty(
+    'token',
+  );
 });

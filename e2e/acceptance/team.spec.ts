@@ -1,7 +1,13 @@
 import * as api from '@jaras/api-client';
 import type { Page } from '@playwright/test';
 
-import { createCustomer, createEmailAddress, createOwner, PASSWORD, submitOrder } from '../support/actors';
+import {
+  createCustomer,
+  createEmailAddress,
+  createOwner,
+  PASSWORD,
+  submitOrder,
+} from '../support/actors';
 import { expect, test } from '../support/fixtures';
 import { waitForMail } from '../support/mails';
 
@@ -9,7 +15,10 @@ function readStoredData(page: Page) {
   return page.evaluate(() => JSON.stringify(localStorage));
 }
 
-test('invite, join, permission change and removal on two devices', async ({ openApp, openSecondDevice }) => {
+test('invite, join, permission change and removal on two devices', async ({
+  openApp,
+  openSecondDevice,
+}) => {
   test.slow();
   const owner = await createOwner();
   const order = await submitOrder(await createCustomer(), owner);
@@ -27,7 +36,9 @@ test('invite, join, permission change and removal on two devices', async ({ open
 
   await test.step('a new user pastes the e-mail and joins', async () => {
     await staffPage.getByRole('button', { name: 'I have an invite code' }).click();
-    await staffPage.getByRole('textbox', { name: 'Invite code' }).fill((await waitForMail(staffEmail)).body);
+    await staffPage
+      .getByRole('textbox', { name: 'Invite code' })
+      .fill((await waitForMail(staffEmail)).body);
     await staffPage.getByRole('textbox', { name: 'Your name' }).fill('Omar');
     await staffPage.getByRole('textbox', { name: 'E-mail' }).fill(staffEmail);
     await staffPage.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);

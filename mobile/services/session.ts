@@ -6,6 +6,7 @@ import { getAdapters } from '@/adapters';
 import { t } from '@/services/i18n';
 import { queryClient } from '@/services/queryClient';
 import { eraseQueryCache, startQueryPersistence } from '@/services/queryPersistence';
+import { useConfirmationStore } from '@/stores/confirmation';
 import { usePreferencesStore } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 import { showErrorMessage } from '@/stores/snackbar';
@@ -40,6 +41,7 @@ export async function eraseImageCache(): Promise<void> {
 
 /** Returns the app to Sign in and erases the user's cached data. */
 async function clearSessionState(): Promise<void> {
+  useConfirmationStore.getState().pending?.resolve(false);
   useSessionStore.setState({ session: null });
   await usePreferencesStore.setState({ userId: null });
   await Promise.all([eraseQueryCache(), eraseImageCache()]);

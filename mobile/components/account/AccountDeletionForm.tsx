@@ -35,7 +35,7 @@ export function AccountDeletionForm(): ReactNode {
       onError(error) {
         if (error.code === 'wrong_password')
           setError('password', { message: describeError(error) });
-        // The cached account is outdated. Transferring a store of `details.stores` needs its role.
+        // The screen lists blocking stores from the account, which lacks those in `details.stores`.
         if (error.code === 'account_owns_stores') void refetchAccount();
       },
     },

@@ -76,7 +76,14 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.header },
   content: { flexGrow: 1 },
   toolbar: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.card },
-  brand: { alignItems: 'center', paddingHorizontal: spacing.gutter, paddingBottom: 24 },
+  // Overlaps the toolbar's empty middle, so that Sign in fits a small phone.
+  brand: {
+    alignItems: 'center',
+    marginTop: -40,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: 24,
+    pointerEvents: 'none',
+  },
   logoTile: {
     width: 110,
     height: 110,

@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useAccount } from '@/context/AccountContext';
 import { queryClient } from '@/services/queryClient';
 import { eraseImageCache } from '@/services/session';
+import { useConfirmationStore } from '@/stores/confirmation';
 import { showErrorMessage } from '@/stores/snackbar';
 import {
   type AccessLoss,
@@ -35,6 +36,7 @@ function isVoluntaryLoss({ kind, membership }: AccessLoss): boolean {
 }
 
 function handleAccessLosses(losses: AccessLoss[]): void {
+  useConfirmationStore.getState().pending?.resolve(false);
   void queryClient.resetQueries(FILTERED_QUERIES);
   if (losses.some(({ lostPermissions }) => lostPermissions.includes('orders'))) {
     void eraseImageCache();

@@ -2,7 +2,7 @@ import type { Arabic } from '../types';
 
 export const account: Arabic<'account'> = {
   title: 'الحساب',
-  alerts: 'التنبيهات والصوت',
+  alertsHint: 'تأكد أن هاتفك يرنّ للطلبات',
   departure: 'المغادرة والحذف',
   version: 'جرس، الإصدار {{version}}',
   name: { title: 'تغيير الاسم', hint: 'يظهر هذا الاسم لفريقك.' },

@@ -53,7 +53,7 @@ export const team = {
     expiry: 'Expires {{time}}',
     validity: 'Works once. Expires {{time}}.',
     instructions:
-      'They open Jaras and tap “I have an invite code”. If they are signed in, it’s Account, then “Join a store”.',
+      'They open Jaras and tap “I have an invite code”. If already signed in, they tap “Join a store” in Account.',
     shareMessage:
       'Join the team at {{store}} on Jaras. Open the app, tap “I have an invite code” and enter:\n{{code}}',
     shareFailed: "Couldn't share. Copy the code instead.",

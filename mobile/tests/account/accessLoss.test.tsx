@@ -10,7 +10,13 @@ import { buildMembership, buildStore, STORE_ID, USER_ID } from '../support/accou
 import { api } from '../support/api';
 import { buildOrder } from '../support/orders';
 import { pressControl, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
-import { cafeMembership, fillFields, mockMemberships, readStoredData, receiveMemberships } from '../support/team';
+import {
+  cafeMembership,
+  fillFields,
+  mockMemberships,
+  readStoredData,
+  receiveMemberships,
+} from '../support/team';
 
 const memberships = [buildMembership({ role: 'staff' }), cafeMembership];
 const productsMembership = buildMembership({ role: 'staff', permissions: ['products'] });
@@ -26,19 +32,22 @@ function cacheOrder(id: string, storeId: string) {
 test.each([
   ['the membership', [cafeMembership]],
   ['the orders permission', [productsMembership, cafeMembership]],
-])("losing %s erases only that store's orders, in memory and on disk", async (_, remainingMemberships) => {
-  await startQueryPersistence(USER_ID);
-  await renderApp('/account', { memberships });
-  await cacheOrder('lost-order', STORE_ID);
-  await cacheOrder('kept-order', 'cafe');
-  expect(await readStoredData()).toContain('lost-order');
+])(
+  "losing %s erases only that store's orders, in memory and on disk",
+  async (_, remainingMemberships) => {
+    await startQueryPersistence(USER_ID);
+    await renderApp('/account', { memberships });
+    await cacheOrder('lost-order', STORE_ID);
+    await cacheOrder('kept-order', 'cafe');
+    expect(await readStoredData()).toContain('lost-order');
 
-  await receiveMemberships(remainingMemberships);
+    await receiveMemberships(remainingMemberships);
 
-  expect(queryClient.getQueryData(getGetOrderQueryKey('lost-order'))).toBeUndefined();
-  expect(await readStoredData()).not.toContain('lost-order');
-  expect(await readStoredData()).toContain('kept-order');
-});
+    expect(queryClient.getQueryData(getGetOrderQueryKey('lost-order'))).toBeUndefined();
+    expect(await readStoredData()).not.toContain('lost-order');
+    expect(await readStoredData()).toContain('kept-order');
+  },
+);
 
 test('losing a permission erases the cached alerts', async () => {
   await renderApp('/account', { memberships });
@@ -64,7 +73,9 @@ test('a lost permission is named', async () => {
 
   await receiveMemberships([{ ...productsMembership, permissions: ['orders'] }]);
 
-  expect(screen.getByText('You no longer have access to Products at Bayt Al Shawarma.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('You no longer have access to Products at Bayt Al Shawarma.'),
+  ).toBeOnTheScreen();
 });
 
 test('a removal while offline is applied after reconnecting', async () => {

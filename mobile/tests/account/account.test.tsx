@@ -46,7 +46,9 @@ test('choosing Arabic applies the right-to-left layout', async () => {
 
 test('a saved name shows on Account', async () => {
   const account = buildAccount();
-  api.onPatch('/me').reply(({ data }) => [200, { ...account, user: { ...account.user, ...JSON.parse(data) } }]);
+  api
+    .onPatch('/me')
+    .reply(({ data }) => [200, { ...account, user: { ...account.user, ...JSON.parse(data) } }]);
   await renderApp('/account');
   await pressControl('Change name');
   fillFields({ 'Your name': 'Huda Salem' });

@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { buildMembership, STORE_ID } from '../support/account';
 import { api, buildErrorBody } from '../support/api';
 import { pressControl, renderApp } from '../support/renderApp';
-import { buildMember, cafeMembership, fillFields, mockMemberships, mockTeam } from '../support/team';
+import {
+  buildMember,
+  cafeMembership,
+  fillFields,
+  mockMemberships,
+  mockTeam,
+} from '../support/team';
 
 async function submitDeletion() {
   fillFields({ Password: 'correct-password' });

@@ -2,14 +2,18 @@ import { act, screen } from '@testing-library/react-native';
 
 import { startQueryPersistence } from '@/services/queryPersistence';
 import { restoreSession } from '@/services/session';
-import { countUnsentMessages, discardUnsentMessages, useChatOutboxStore } from '@/stores/chatOutbox';
+import {
+  countUnsentMessages,
+  discardUnsentMessages,
+  useChatOutboxStore,
+} from '@/stores/chatOutbox';
 import { usePreferencesStore } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 
 import { USER_ID } from '../support/account';
 import { testAdapters } from '../support/adapters';
 import { api } from '../support/api';
-import { advanceTime, pressControl, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
+import { pressControl, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
 import { readStoredData } from '../support/team';
 
 const { loadToken, deleteToken } = testAdapters.tokenStorage;

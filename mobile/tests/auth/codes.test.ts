@@ -1,9 +1,15 @@
 import { activateLanguage, t } from '@/services/i18n';
 import { applyCodeEdit, extractCode } from '@/utils/auth/codes';
 
-test.each(['k7m2qx', ' K7M-2QX\n', 'K7M 2QX', 'K٧M۲QX', '\u2068K7M2QX\u2069', 'the code is k7m2qx thanks'])(
-  'the invite code in %j is extracted',
-  (text) => expect(extractCode(text, 'invite')).toBe('K7M2QX'),
+test.each([
+  'k7m2qx',
+  ' K7M-2QX\n',
+  'K7M 2QX',
+  'K٧M۲QX',
+  '\u2068K7M2QX\u2069',
+  'the code is k7m2qx thanks',
+])('the invite code in %j is extracted', (text) =>
+  expect(extractCode(text, 'invite')).toBe('K7M2QX'),
 );
 
 test.each(['٠٤٢٩١٧', '042 917', 'Enter this code:\n\n042917\n\nIt works once, for 15 minutes.'])(

@@ -12,8 +12,17 @@ import { cafeMembership, fillFields, mockMemberships } from '../support/team';
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
 const REDEMPTION_URL = '/auth/redeem-invite';
-const typedFields = { 'Invite code': 'k7m2qx', 'E-mail': 'omar@example.com', Password: 'password-1' };
-const expectedBody = { code: 'K7M2QX', email: 'omar@example.com', password: 'password-1', language: 'en' };
+const typedFields = {
+  'Invite code': 'k7m2qx',
+  'E-mail': 'omar@example.com',
+  Password: 'password-1',
+};
+const expectedBody = {
+  code: 'K7M2QX',
+  email: 'omar@example.com',
+  password: 'password-1',
+  language: 'en',
+};
 
 async function renderSignedOutForm() {
   const memberships = [buildMembership(), cafeMembership];
@@ -30,7 +39,9 @@ test('a new account sends its name', async () => {
 
   await pressControl('Join the store');
 
-  expect(getRequestBodies('post', REDEMPTION_URL)).toEqual([{ ...expectedBody, displayName: 'Omar' }]);
+  expect(getRequestBodies('post', REDEMPTION_URL)).toEqual([
+    { ...expectedBody, displayName: 'Omar' },
+  ]);
 });
 
 test('an existing account sends no name, so a mistyped e-mail registers nobody', async () => {

@@ -68,4 +68,3 @@ export async function readStoredData() {
   await advanceTime(3000);
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
-

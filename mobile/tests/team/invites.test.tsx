@@ -24,7 +24,9 @@ test('a new invite has the default permissions and shows its code', async () => 
 
   await pressControl('Create invite code');
 
-  expect(getRequestBodies('post', INVITES_URL)).toEqual([{ permissions: ['orders', 'products', 'reviews'] }]);
+  expect(getRequestBodies('post', INVITES_URL)).toEqual([
+    { permissions: ['orders', 'products', 'reviews'] },
+  ]);
   expect(screen.getByLabelText('K 7 M 2 Q X')).toBeOnTheScreen();
 });
 
@@ -48,7 +50,9 @@ test("Share sends the store's name and the code", async () => {
 
   await pressControl('Share');
 
-  expect(shareSpy).toHaveBeenCalledWith({ message: expect.stringMatching(/Bayt Al Shawarma.*\nK7M2QX/) });
+  expect(shareSpy).toHaveBeenCalledWith({
+    message: expect.stringMatching(/Bayt Al Shawarma.*\nK7M2QX/),
+  });
 });
 
 test('an e-mailed invite shows its recipient', async () => {

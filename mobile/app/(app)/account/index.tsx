@@ -50,7 +50,8 @@ export default function AccountScreen(): ReactNode {
           <NavigationRow
             icon="bell"
             tone="amber"
-            title={t('account.alerts')}
+            title={t('alerts.check.title')}
+            subtitle={t('account.alertsHint')}
             onPress={() => router.push('/account/alerts')}
           />
         )}
