@@ -76,13 +76,11 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.header },
   content: { flexGrow: 1 },
   toolbar: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.card },
-  // Overlaps the toolbar's empty middle, so that Sign in fits a small phone.
   brand: {
     alignItems: 'center',
-    marginTop: -40,
+    marginTop: -spacing.card,
     paddingHorizontal: spacing.gutter,
     paddingBottom: 24,
-    pointerEvents: 'none',
   },
   logoTile: {
     width: 110,
