@@ -1,4 +1,4 @@
-import { type MouseEvent, type ReactNode, useRef } from 'react';
+import { type MouseEvent, type ReactNode, useId, useRef } from 'react';
 
 import type { Coordinate, MapCanvasProps, MapPoint } from '@/adapters/map';
 
@@ -10,6 +10,7 @@ const VERTEX_PATH = 'M-8 0a8 8 0 1 0 16 0a8 8 0 1 0-16 0';
 /** A street grid with a flat projection, in place of react-native-maps. */
 export function PreviewMap(props: MapCanvasProps): ReactNode {
   const { label, viewport, points = [], shapes = [], onPress } = props;
+  const patternId = useId();
   const svgRef = useRef<SVGSVGElement>(null);
   const pointerDownRef = useRef({ clientX: 0, clientY: 0 });
   const scale = VIEW_SIZE / viewport.spanDegrees;
@@ -43,7 +44,7 @@ export function PreviewMap(props: MapCanvasProps): ReactNode {
       onClick={(event) => onPress?.(locateEvent(event))}
     >
       <pattern
-        id="streets"
+        id={patternId}
         width="70"
         height="50"
         patternUnits="userSpaceOnUse"
@@ -51,7 +52,7 @@ export function PreviewMap(props: MapCanvasProps): ReactNode {
       >
         <path d="M0 25h70M35 0v50" stroke="white" strokeWidth="5" />
       </pattern>
-      <rect x="-1000" y="-1000" width="2000" height="2000" fill="url(#streets)" />
+      <rect x="-1000" y="-1000" width="2000" height="2000" fill={`url(#${patternId})`} />
       {shapes.map(({ id, coordinates, color }) => (
         <polygon
           key={id}

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,10 +8,11 @@ import { NavigationRow } from '@/components/ui/NavigationRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { colors } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
+import { useStoreEntry } from '@/hooks/account/useStoreEntry';
 import { useStoreCreation } from '@/hooks/store/useStoreCreation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { t } from '@/services/i18n';
-import { showErrorMessage, showSuccessMessage } from '@/stores/snackbar';
+import { showErrorMessage } from '@/stores/snackbar';
 import { getNewStoreValues, storeDetailsSchema } from '@/utils/store/detailsForm';
 import { getCurrencyName, getTimeZoneCity, suggestCurrency } from '@/utils/store/regions';
 
@@ -31,15 +32,7 @@ export function CreateStoreForm(): ReactNode {
     name: ['timezone', 'currency'],
   });
   useDiscardGuard(form.formState.isDirty && !creation.isSuccess);
-
-  // The tabs' route guard admits the user only after the account with the new store has rendered.
-  const isNewStoreActive = creation.isSuccess && activeMembership?.storeId === creation.data.id;
-  useEffect(() => {
-    if (isNewStoreActive) {
-      showSuccessMessage(t('store.create.created'));
-      router.dismissTo('/');
-    }
-  }, [isNewStoreActive]);
+  useStoreEntry(creation.data?.id);
 
   function updateDefaultCurrency(selectedTimeZoneId: string): void {
     if (!form.getFieldState('currency').isTouched) {
@@ -51,11 +44,10 @@ export function CreateStoreForm(): ReactNode {
 
   const submitForm = form.handleSubmit(
     (details) => creation.mutate(details),
-    // These fields take no focus, so their inline error can be off screen.
-    ({ category, pin, timezone, currency: currencyError }) => {
-      if (category ?? pin ?? timezone ?? currencyError) {
-        showErrorMessage(pin?.message ?? t('store.create.incomplete'));
-      }
+    // The pin and the pickers take no focus, so their inline errors can be off screen.
+    (errors) => {
+      const isOnlyPinMissing = errors.pin && Object.keys(errors).length === 1;
+      showErrorMessage(t(isOnlyPinMissing ? 'store.pin.required' : 'store.create.incomplete'));
     },
   );
   const footer = (

@@ -4,8 +4,8 @@ import { Linking } from 'react-native';
 import type { Coordinate, MapViewport } from '@/adapters/map';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { useLocationRequest } from '@/hooks/store/useLocationRequest';
+import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { t } from '@/services/i18n';
 import { createStorePoint, getPinViewport, getTimeZoneViewport } from '@/utils/store/pin';
 

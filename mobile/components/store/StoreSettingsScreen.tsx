@@ -1,5 +1,5 @@
 import type { StoreRead } from '@jaras/api-client';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
 import { Screen } from '@/components/shell/Screen';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
@@ -21,7 +21,8 @@ export function StoreSettingsScreen({
   return (
     <Screen {...headerProps} offlineMessage={t('store.offline')}>
       {storeQuery.data ? (
-        children(storeQuery.data)
+        // An alert can switch the active store, and one store's input must not be saved to another.
+        <Fragment key={storeQuery.data.id}>{children(storeQuery.data)}</Fragment>
       ) : (
         <ScrollBody>
           <QueryPlaceholder query={storeQuery} />

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { colors } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { t } from '@/services/i18n';
 import { useIsOffline } from '@/stores/connectivity';
 import { createStorePoint } from '@/utils/store/pin';
@@ -58,6 +58,19 @@ export function ZoneOverview({ store, zones }: ZoneOverviewProps): ReactNode {
   );
   return (
     <>
+      {zones.length > 0 && (
+        <View style={styles.modes}>
+          <SegmentedControl
+            label={t('zones.title')}
+            segments={[
+              { value: 'list', label: t('zones.list') },
+              { value: 'check', label: t('zones.check.title') },
+            ]}
+            value={mode}
+            onChange={(selectedMode) => setState({ mode: selectedMode })}
+          />
+        </View>
+      )}
       <View style={isChecking ? styles.largeMap : styles.map}>
         <MapCanvas
           label={t('zones.map')}
@@ -68,17 +81,6 @@ export function ZoneOverview({ store, zones }: ZoneOverviewProps): ReactNode {
         />
       </View>
       <ScrollBody footer={!isChecking && addButton}>
-        {zones.length > 0 && (
-          <SegmentedControl
-            label={t('zones.title')}
-            segments={[
-              { value: 'list', label: t('zones.list') },
-              { value: 'check', label: t('zones.check.title') },
-            ]}
-            value={mode}
-            onChange={(selectedMode) => setState({ mode: selectedMode })}
-          />
-        )}
         {isChecking && (
           <View aria-live="polite">
             {checkedPoint ? (
@@ -108,4 +110,8 @@ export function ZoneOverview({ store, zones }: ZoneOverviewProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ map: { flex: 0.8 }, largeMap: { flex: 2.4 } });
+const styles = StyleSheet.create({
+  modes: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.tight },
+  map: { height: '32%' },
+  largeMap: { height: '56%' },
+});

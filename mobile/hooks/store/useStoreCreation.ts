@@ -11,10 +11,11 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
 import { useAccount } from '@/context/AccountContext';
+import { t } from '@/services/i18n';
 import { queryClient } from '@/services/queryClient';
-import { selectStore } from '@/stores/preferences';
+import { showSuccessMessage } from '@/stores/snackbar';
 
-/** Creates a store and selects it. A retry after a lost response creates no second store. */
+/** Creates a store and reloads the account. A retry after a lost response creates no duplicate. */
 export function useStoreCreation(): UseMutationResult<StoreRead, RequestFailure, StoreCreate> {
   const { memberships } = useAccount();
   const [initialStoreIds] = useState(() => memberships.map(({ storeId }) => storeId));
@@ -37,8 +38,8 @@ export function useStoreCreation(): UseMutationResult<StoreRead, RequestFailure,
       submittedNamesRef.current.add(details.name);
       const store = await (storeId ? updateStore(storeId, details) : createStore(details));
       queryClient.setQueryData(getGetAccountQueryKey(), await getAccount());
-      selectStore(store.id);
       return store;
     },
+    onSuccess: () => showSuccessMessage(t('store.create.created')),
   });
 }

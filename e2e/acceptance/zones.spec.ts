@@ -1,0 +1,60 @@
+import { createZone } from '@jaras/api-client';
+
+import { createCustomer, createOwner, submitOrder } from '../support/actors';
+import { expect, test } from '../support/fixtures';
+import { tapMap, TRIANGLE_OFFSETS } from '../support/zones';
+
+test('acceptance 10: zone', async ({ openApp, t }) => {
+  const [owner, customer] = await Promise.all([createOwner(), createCustomer()]);
+  const page = await openApp(owner, '/settings/zones');
+
+  await page.getByRole('button', { name: 'Draw a zone' }).click();
+  await tapMap(page.getByLabel(t('zones.editor.map')), ...TRIANGLE_OFFSETS);
+  await page.getByRole('button', { name: 'Next: name and fee' }).click();
+  await page.getByLabel('Zone name').fill('Al Olaya');
+  await page.getByLabel('Delivery fee').fill('5');
+  await page.getByRole('button', { name: 'Save zone' }).click();
+  await expect(page.getByText('Fee SAR 5.00')).toBeVisible();
+
+  const delivery = { fulfilment: 'delivery', addressText: 'Tahlia Street', lng: 46.701 } as const;
+  const order = await submitOrder(customer, owner, { ...delivery, lat: 24.701 });
+  expect(order.deliveryFee).toBe('5.00');
+  await expect(submitOrder(customer, owner, { ...delivery, lat: 24.75 })).rejects.toMatchObject({
+    code: 'undeliverable',
+  });
+});
+
+test('dragging a vertex changes the result of checking a point', async ({ openApp, t }) => {
+  const owner = await createOwner();
+  // A triangle whose bounding box is centred on the store, without the north-west corner.
+  const ring: [number, number][] = [
+    [46.68, 24.68],
+    [46.72, 24.68],
+    [46.72, 24.72],
+    [46.68, 24.68],
+  ];
+  await createZone(
+    owner.storeId,
+    { name: 'Al Olaya', polygon: { type: 'Polygon', coordinates: [ring] } },
+    owner.request,
+  );
+  const page = await openApp(owner, '/settings/zones');
+  async function checkWesternPoint() {
+    await page.getByRole('tab', { name: 'Check a point' }).click();
+    await tapMap(page.getByLabel(t('zones.map')), [-90, 0]);
+  }
+  await checkWesternPoint();
+  await expect(page.getByText('No delivery here')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Zones' }).click();
+  await page.getByText('Al Olaya').click();
+  await page.getByTestId('map-point-vertex-2').dragTo(page.getByLabel(t('zones.editor.map')), {
+    targetPosition: { x: 45, y: 170 },
+    force: true,
+  });
+  await page.getByRole('button', { name: 'Next: name and fee' }).click();
+  await page.getByRole('button', { name: 'Save zone' }).click();
+  await checkWesternPoint();
+
+  await expect(page.getByText('Inside Al Olaya')).toBeVisible();
+});
