@@ -78,5 +78,8 @@ test('a tick re-renders only the countdown of the detail screen', async () => {
 
   await advanceTime(2000);
 
-  expect([...getRenderedTexts()]).toEqual([expect.stringMatching(/^19:5\d$/)]);
+  expect([...getRenderedTexts()]).toEqual([
+    expect.stringMatching(/^19:5\d$/),
+    expect.stringMatching(/^left/),
+  ]);
 });

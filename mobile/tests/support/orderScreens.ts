@@ -112,6 +112,10 @@ export function selectOrderTab(label: string) {
   return pressControl(new RegExp(`^${label} \\(`), 'tab');
 }
 
+/** Sorted, because FlashList's recycled rows are not in their visual order. */
 export function getCardTitles() {
-  return screen.queryAllByText(/^#\d+ · Layla$/).map(({ props }) => props.children);
+  return screen
+    .queryAllByText(/^#\d+ · Layla$/)
+    .map(({ props }) => props.children)
+    .sort();
 }
