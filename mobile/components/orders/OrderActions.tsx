@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { sizes, spacing } from '@/constants/theme';
-import { useHasJustChanged } from '@/hooks/orders/useHasJustChanged';
 import { useOrderChange } from '@/hooks/orders/useOrderChange';
 import { usePrepSuggestion } from '@/hooks/orders/useOrderStatistics';
 import { t } from '@/services/i18n';
@@ -64,8 +63,7 @@ export function OrderActions({ order, placement, onOpenSheet }: OrderActionsProp
   const { submitChange, pendingStage, buttonState } = useOrderChange(order, {
     onShortage: (acceptance) => onOpenSheet({ type: 'shortage', order, acceptance }),
   });
-  const isDisabled = useHasJustChanged(order.stage) || buttonState.isDisabled;
-  const hasReadyByJustChanged = useHasJustChanged(order.readyBy);
+  const { isDisabled } = buttonState;
   const [nextStage] = getRemainingStages(order);
   if (!nextStage) {
     return null;
@@ -120,7 +118,6 @@ export function OrderActions({ order, placement, onOpenSheet }: OrderActionsProp
           accessibilityLabel={t('orders.actions.addTime', {
             duration: formatMinutes(PREP_MINUTES.step),
           })}
-          isDisabled={isDisabled || hasReadyByJustChanged}
           onPress={() => submitChange({ deltaMinutes: PREP_MINUTES.step })}
         />
       )}

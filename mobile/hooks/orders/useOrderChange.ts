@@ -14,6 +14,7 @@ import { type MutationKey, type MutationState, useMutation } from '@tanstack/rea
 import { randomUUID } from 'expo-crypto';
 
 import { useMembership } from '@/context/AccountContext';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { t } from '@/services/i18n';
 import { queryClient } from '@/services/queryClient';
 import { useIsOffline } from '@/stores/connectivity';
@@ -24,6 +25,7 @@ import { formatOrderNumber } from '@/utils/numberFormat';
 import { formatMilestone } from '@/utils/orders/labels';
 import type { StockShortage } from '@/utils/orders/shortages';
 import { getStageLabel } from '@/utils/orders/stages';
+import { TAP_GUARD_MS } from '@/utils/orders/timing';
 
 import { cacheOrder } from './orderCache';
 import { reloadOrder } from './useOrder';
@@ -111,6 +113,8 @@ export function useOrderChange(
 ): OrderChangeMutation {
   const { storeTimezone } = useMembership();
   const isOffline = useIsOffline();
+  // Every change counts, since one that closes a sheet exposes a button to the second of two taps.
+  const hasJustChanged = useDebouncedValue(order.version, TAP_GUARD_MS) !== order.version;
   const mutationKey = getMutationKey(order.id);
   const mutation = useMutation<OrderDetail, RequestFailure, OrderChangeRequest>({
     mutationKey,
@@ -153,6 +157,6 @@ export function useOrderChange(
   return {
     submitChange,
     pendingStage: isPending ? getTargetStage(lastRequest) : undefined,
-    buttonState: { isDisabled: isOffline || isPending, isLoading: isPending },
+    buttonState: { isDisabled: isOffline || isPending || hasJustChanged, isLoading: isPending },
   };
 }

@@ -30,7 +30,7 @@ export const orderDetail = {
     edit: 'Reduce or remove {{name}}',
     quantity: 'quantity',
     orderedQty: 'of {{qty}} ordered',
-    hint: "The customer sees the new total. You can't add it back later.",
+    hint: "The customer sees the new total. This can't be undone.",
     reduce: 'Reduce to {{qty}}',
     remove: 'Remove item',
     availabilityTitle: 'For the next orders',

@@ -39,7 +39,7 @@ export const orders = {
   },
   empty: {
     title: 'No orders yet',
-    new: 'New orders ring here as soon as they arrive.',
+    new: 'New orders ring here when they arrive.',
     preparing: 'Orders you accept count down here.',
     ready: 'Orders wait here for the customer or the driver.',
     closed: 'Completed, rejected and cancelled orders are kept here.',

@@ -4,7 +4,7 @@ import { buildMembership } from '../support/account';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
 import { buildOrder, buildOrderItem } from '../support/orders';
 import { buildOrderAt, mockOrders, pressControl, TRANSITION_URL } from '../support/orderScreens';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 
 const SHAWARMA_URL = '/orders/order-1/items/item-1';
 const FRIES_URL = '/orders/order-1/items/item-2';
@@ -95,6 +95,7 @@ describe('an acceptance that fails for stock', () => {
     api.onPost(TRANSITION_URL).reply(200, buildOrderAt('preparing', { version: 4 }));
 
     await pressControl('Reduce to 1');
+    await advanceTime(600);
     await pressControl('Remove item');
     expect(screen.getAllByText('The order now fits your stock')).toHaveLength(2);
     await pressControl('Accept · 20 min');

@@ -136,6 +136,15 @@ describe('change time sheet', () => {
     ]);
   });
 
+  test('disables the button beneath it just after closing', async () => {
+    api.onPost(PREP_TIME_URL).reply(200, buildOrderAt('preparing', { version: 3 }));
+    await openChangeTimeSheet(addMinutesToNow(20));
+
+    await pressControl('Update time');
+
+    expect(screen.getByRole('button', { name: /^Mark ready/ })).toBeDisabled();
+  });
+
   test('counts from now for an overdue order', async () => {
     await openChangeTimeSheet(addMinutesToNow(-8));
 

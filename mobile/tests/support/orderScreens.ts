@@ -109,7 +109,7 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 }
 
 export function selectOrderTab(label: string) {
-  return pressControl(new RegExp(`^${label} \\(`), 'tab');
+  return pressControl(new RegExp(`^${label}`), 'tab');
 }
 
 /** Sorted, because FlashList's recycled rows are not in their visual order. */

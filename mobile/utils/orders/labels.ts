@@ -19,11 +19,9 @@ export function formatOrderTitle({ number, customerName }: OrderRead): string {
   return joinParts(formatOrderNumber(number), customerName);
 }
 
-/** `2× Chicken shawarma, 1× Fries`. */
+/** `2× Chicken shawarma, 1× Fries`. A quantity precedes its name in the name's own direction. */
 export function formatItemList({ items }: OrderRead): string {
-  return joinList(
-    items.map(({ qty, nameSnapshot }) => `${qty}×\u00A0${isolateText(nameSnapshot)}`),
-  );
+  return joinList(items.map(({ qty, nameSnapshot }) => `${qty}×\u00A0${nameSnapshot}`));
 }
 
 /** The clock time that matters at the order's stage, such as `Ready by 8:42 PM`. */

@@ -17,12 +17,12 @@ interface OrderTabsProps {
 }
 
 export function OrderTabs(props: OrderTabsProps): ReactNode {
-  const { data: openOrders = [] } = useOpenOrders();
-  const closedCount = useClosedTodayCount() ?? 0;
+  const { data: openOrders } = useOpenOrders();
+  const closedCount = useClosedTodayCount();
   const openSegments = OPEN_TABS.map((tab) => ({
     value: tab,
     label: getStageLabel(tab),
-    count: openOrders.filter(({ status }) => status === tab).length,
+    count: openOrders?.filter(({ status }) => status === tab).length,
   }));
   return (
     <SegmentedControl<BoardTab>

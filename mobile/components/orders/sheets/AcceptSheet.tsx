@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     marginHorizontal: spacing.tight,
     borderWidth: 0,
-    backgroundColor: colors.card,
+    backgroundColor: 'transparent',
     color: colors.text,
     fontSize: textVariants.body.size,
   },

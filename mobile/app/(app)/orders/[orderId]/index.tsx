@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { OrderDetailBody } from '@/components/orders/detail/OrderDetailBody';
 import { Screen } from '@/components/shell/Screen';
+import { TicketButton } from '@/components/ticket/TicketButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -31,6 +32,7 @@ export default function OrderScreen(): ReactNode {
       offlineMessage={t('orders.offline')}
       actions={
         <>
+          <TicketButton order={order} />
           <IconButton
             icon="message-circle"
             variant="onDark"
