@@ -9,12 +9,11 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useMembership } from '@/context/AccountContext';
 import { useServerTime } from '@/hooks/useServerTime';
-import { evictOldConversations } from '@/services/chat/conversationCache';
 import { PERSISTED_POLLED_QUERY } from '@/services/queryPersistence';
 import { type ConversationKey, isSameConversation, useChatOutboxStore } from '@/stores/chatOutbox';
 import { getSortedMessages, getUnreadMessages } from '@/utils/chat/messagePages';
@@ -46,7 +45,6 @@ export function useConversation(key: ConversationKey): Conversation {
   const queuedMessages = useChatOutboxStore(
     useShallow(({ messages }) => messages.filter((message) => isSameConversation(message, key))),
   );
-  useEffect(evictOldConversations, [orderId]);
 
   const pages = query.data?.pages;
   const closesAt = pages?.[0]?.closesAt;

@@ -9,9 +9,6 @@ import type { InfiniteData } from '@tanstack/react-query';
 import { queryClient } from '@/services/queryClient';
 import { applyReadMarker, insertMessage } from '@/utils/chat/messagePages';
 
-const MAX_INACTIVE_CONVERSATION_COUNT = 20;
-const CONVERSATION_PATH = /^\/orders\/[^/]+\/messages$/;
-
 export async function refetchConversation(orderId: string): Promise<void> {
   const queryKey = getListMessagesQueryKey(orderId);
   // `invalidateQueries` alone would reuse a first request that is still in flight.
@@ -40,15 +37,4 @@ export function cacheMessage(message: MessageRead): void {
 
 export function cacheReadMarker(marker: ReadMarker): void {
   updateConversation(marker.orderId, (pages) => applyReadMarker(pages, marker));
-}
-
-/** Bounds the persisted cache, which on Android must fit in about 2 MB. */
-export function evictOldConversations(): void {
-  const queryCache = queryClient.getQueryCache();
-  queryCache
-    .findAll({ type: 'inactive' })
-    .filter(({ queryKey }) => CONVERSATION_PATH.test(String(queryKey[0])))
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .slice(MAX_INACTIVE_CONVERSATION_COUNT)
-    .forEach((query) => queryCache.remove(query));
 }

@@ -1,9 +1,6 @@
-import { getListMessagesQueryKey } from '@jaras/api-client';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-
-import { queryClient } from '@/services/queryClient';
 
 import { STORE_ID } from '../support/account';
 import { api, buildPage, getRequestBodies } from '../support/api';
@@ -188,17 +185,4 @@ test('at closesAt the reason replaces the input, and the history stays', async (
   expect(screen.queryByLabelText('Message')).toBeNull();
   expect(screen.getByText('Chat ends 48 hours after the order closes.')).toBeOnTheScreen();
   expect(screen.getByText('Text 1')).toBeOnTheScreen();
-});
-
-test('opening a chat evicts all but the 20 most recent other conversations', async () => {
-  const queryKeys = Array.from({ length: 21 }, (_, index) =>
-    getListMessagesQueryKey(`old-${index}`),
-  );
-  queryKeys.forEach((key, index) =>
-    queryClient.setQueryData(key, { pages: [], pageParams: [] }, { updatedAt: index + 1 }),
-  );
-
-  await renderApp(CHAT_PATH);
-
-  expect(queryKeys.filter((key) => queryClient.getQueryData(key))).toEqual(queryKeys.slice(1));
 });
