@@ -104,7 +104,7 @@ test.describe('a phone in another time zone', () => {
     const page = await openApp(owner, '/settings/hours');
 
     await expect(page.getByText('Riyadh time')).toBeVisible();
-    await expect(getButton(page, `${weekday} · today: 11:00 AM – 2:00 AM next day`)).toBeVisible();
+    await expect(getButton(page, `${weekday} · Today: 11:00 AM – 2:00 AM next day`)).toBeVisible();
     await expect(
       page.getByText(/^(Open until 2:00|Closed, opens today at 11:00)\sAM$/),
     ).toBeVisible();

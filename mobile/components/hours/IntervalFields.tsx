@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FieldError } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
-import { Card } from '@/components/ui/Card';
 import { colors, sizes, spacing, tones } from '@/constants/theme';
 import { t } from '@/services/i18n';
 import { type Interval, isOvernight } from '@/utils/hours/intervals';
 import { formatTimeRange } from '@/utils/hours/scheduleText';
+
+const MIN_FIELD_WIDTH = 120;
 
 interface IntervalFieldsProps {
   interval: Interval;
@@ -24,11 +26,13 @@ export function IntervalFields({
   onChange,
   onRemove,
 }: IntervalFieldsProps): ReactNode {
+  // With large text, the fields wrap instead of splitting a time.
+  const fieldStyle = { flex: 1, minWidth: MIN_FIELD_WIDTH * useWindowDimensions().fontScale };
   const range = formatTimeRange(interval);
   return (
     <Card role="group" aria-label={range} style={[styles.card, Boolean(error) && styles.invalid]}>
       <View style={styles.row}>
-        <View style={styles.field}>
+        <View style={fieldStyle}>
           <DateTimeField
             mode="time"
             label={t('hours.day.opens')}
@@ -36,7 +40,7 @@ export function IntervalFields({
             onChange={(opens) => onChange({ ...interval, opens })}
           />
         </View>
-        <View style={styles.field}>
+        <View style={fieldStyle}>
           <DateTimeField
             mode="time"
             label={t(isOvernight(interval) ? 'hours.day.closesNextDay' : 'hours.day.closes')}
@@ -63,9 +67,7 @@ export function IntervalFields({
 const styles = StyleSheet.create({
   card: { gap: spacing.tight, padding: spacing.gap },
   invalid: { borderColor: tones.red.text },
-  // With large text, the fields wrap instead of splitting a time.
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.tight },
-  field: { flexGrow: 1, minWidth: 120 },
   removeButton: {
     height: sizes.button,
     justifyContent: 'center',

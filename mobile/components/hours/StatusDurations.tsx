@@ -15,8 +15,9 @@ import { useStore } from '@/hooks/store/useStore';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/services/i18n';
 import { joinList } from '@/utils/bidi';
-import { formatClockTime, formatFutureInstant } from '@/utils/dateFormat';
+import { formatClockTime } from '@/utils/dateFormat';
 import type { Availability } from '@/utils/hours/availability';
+import { formatEndTime } from '@/utils/hours/availabilityText';
 
 import { STATUS_APPEARANCES } from './statusAppearance';
 
@@ -38,7 +39,7 @@ function useEndTimes({ restOfTodayEndsAt }: Availability): Record<StatusDuration
   return {
     thirty_minutes: formatClockTime(minuteStart + 30 * millisecondsInMinute, storeTimezone),
     one_hour: formatClockTime(minuteStart + 60 * millisecondsInMinute, storeTimezone),
-    rest_of_today: formatFutureInstant(restOfTodayEndsAt, storeTimezone),
+    rest_of_today: formatEndTime(restOfTodayEndsAt, storeTimezone),
   };
 }
 
@@ -86,7 +87,7 @@ export function StatusDurations({
               <AppText variant="label" isCentered>
                 {label}
               </AppText>
-              <AppText variant="caption" color={colors.textMuted} isCentered>
+              <AppText variant="tag" weight={400} color={colors.textMuted} isCentered>
                 {endText}
               </AppText>
             </Touchable>

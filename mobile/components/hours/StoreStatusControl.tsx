@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import {
   useAvailability,
   useAvailabilitySummary,

@@ -34,7 +34,8 @@ interface DayRowProps {
 function DayRow({ week, weekday, isToday }: DayRowProps): ReactNode {
   const intervals = getWeekdayIntervals(week, weekday);
   const previousIntervals = getWeekdayIntervals(week, shiftWeekday(weekday, -1));
-  const title = joinParts(formatWeekday(weekday), isToday && t('hours.week.today'));
+  const dayName = formatWeekday(weekday);
+  const title = joinParts(dayName, isToday && t('common.time.today'));
   const intervalTexts = formatDayHours(intervals);
   return (
     <Touchable
@@ -43,9 +44,16 @@ function DayRow({ week, weekday, isToday }: DayRowProps): ReactNode {
       style={styles.row}
     >
       <View style={styles.texts}>
-        <AppText variant="label" color={isToday ? tones.amber.text : colors.text}>
-          {title}
-        </AppText>
+        <View>
+          <AppText variant="label" color={isToday ? tones.amber.text : colors.text}>
+            {dayName}
+          </AppText>
+          {isToday && (
+            <AppText variant="tag" color={tones.amber.text}>
+              {t('common.time.today')}
+            </AppText>
+          )}
+        </View>
         <View style={styles.hours}>
           <View style={styles.intervals}>
             {intervalTexts.map((text) => (

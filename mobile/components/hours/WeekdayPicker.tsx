@@ -36,6 +36,7 @@ export function WeekdayPicker({
           icon="copy"
           label={t('hours.day.everyDay')}
           isSelected={isAllSelected}
+          style={styles.allDaysChip}
           onPress={() => onChange(isAllSelected ? [] : options)}
         />
         {options.map((weekday) => (
@@ -45,6 +46,7 @@ export function WeekdayPicker({
             icon={selection.includes(weekday) ? 'check' : 'plus'}
             label={formatWeekday(weekday)}
             isSelected={selection.includes(weekday)}
+            style={styles.dayChip}
             onPress={() => toggleWeekday(weekday)}
           />
         ))}
@@ -58,4 +60,6 @@ export function WeekdayPicker({
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
+  allDaysChip: { width: '100%' },
+  dayChip: { minWidth: '31.5%', gap: 4, paddingHorizontal: 2 },
 });

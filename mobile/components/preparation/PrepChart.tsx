@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { BarChart, type BarGroup } from '@/components/ui/BarChart';
-import { colors, radii, spacing, tones } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
 import { useMembership } from '@/context/AccountContext';
 import { t } from '@/services/i18n';
 import { joinList, joinParts } from '@/utils/bidi';
@@ -14,7 +14,7 @@ import { describeOrderCount, formatAverageMinutes } from './metricsText';
 
 const SERIES = [
   { metric: 'averagePromisedMinutes', color: colors.cardBorder, selectedColor: colors.hero },
-  { metric: 'averageActualMinutes', color: tones.blue.border, selectedColor: colors.primary },
+  { metric: 'averageActualMinutes', color: `${colors.primary}66`, selectedColor: colors.primary },
 ] as const;
 
 function describeMetric(day: DailyPrepMetrics, metric: (typeof SERIES)[number]['metric']): string {

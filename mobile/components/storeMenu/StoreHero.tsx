@@ -22,7 +22,7 @@ export function StoreHero(): ReactNode {
         <AppText variant="headline" color={colors.textOnDark} numberOfLines={2}>
           {storeName}
         </AppText>
-        <AppText variant="meta" color={colors.textOnDarkMuted} numberOfLines={2}>
+        <AppText variant="meta" color={colors.textOnDarkMuted} numberOfLines={1}>
           {joinParts(t(`team.roles.${role}`), addressText)}
         </AppText>
       </View>

@@ -50,7 +50,6 @@ export const hours: Arabic<'hours'> = {
     outsideHours: 'لا يمكن للعملاء الطلب خارج ساعات العمل',
   },
   week: {
-    today: 'اليوم',
     allDay: 'مفتوح طوال اليوم',
     overnight: '{{range}} اليوم التالي',
     setAll: 'ضبط الأسبوع كله',

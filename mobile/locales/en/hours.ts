@@ -48,11 +48,10 @@ export const hours = {
     outsideHours: "Customers can't order outside working hours",
   },
   week: {
-    today: 'today',
     allDay: 'Open all day',
     overnight: '{{range}} next day',
     setAll: 'Set the whole week',
-    setAllHint: 'Choose your hours once for every day',
+    setAllHint: 'Choose once for every day',
   },
   day: {
     modes: { custom: 'Set hours', allDay: 'All day', closed: 'Closed' },

@@ -3,12 +3,12 @@ export const preparation = {
   minuteUnit_one: 'min',
   minuteUnit_other: 'min',
   usual: { label: 'Usual time', hint: 'Suggested until Jaras learns from your orders' },
-  busyExtra: { label: 'Extra while busy', hint: 'Added to the suggested time' },
+  busyExtra: { label: 'Extra while busy', hint: 'Added to suggestions' },
   autoReject: {
     label: 'Reject unanswered orders',
     hint: "So that a customer isn't left waiting",
     timeout: 'Reject after',
-    timeoutHint: 'From when the order arrives',
+    timeoutHint: 'Counted from arrival',
     warning: 'This also applies to orders that are already waiting.',
     confirmTitle: 'Reject orders after {{duration}}?',
     confirmMessage:

@@ -6,6 +6,7 @@ test.each([
   ['Open until 2:00 AM', buildAvailability({ closesAt: '2027-01-11T23:00:00Z' })],
   ['Open until Thursday at 2:00 AM', buildAvailability({ closesAt: '2027-01-13T23:00:00Z' })],
   ['Open 24 hours', buildAvailability({ closesAt: null })],
+  ['Open 24 hours', buildAvailability({ closesAt: '2027-02-07T21:00:00Z' })],
   [
     'Busy until 12:30 PM',
     buildAvailability({ status: 'busy', statusUntil: '2027-01-11T09:30:00Z' }),

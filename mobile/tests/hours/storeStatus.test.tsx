@@ -38,10 +38,7 @@ describe('status sheet', () => {
   test.each([
     ['Busy, 30 minutes, until 12:30 PM', { status: 'busy', duration: 'thirty_minutes' }],
     ['Busy, 1 hour, until 1:00 PM', { status: 'busy', duration: 'one_hour' }],
-    [
-      'Closed, Rest of today, until tomorrow at 9:00 AM',
-      { status: 'closed', duration: 'rest_of_today' },
-    ],
+    ['Closed, Rest of today, until 9:00 AM', { status: 'closed', duration: 'rest_of_today' }],
     ['Closed, Until changed, no end time', { status: 'closed', duration: null }],
   ])('"%s" is two taps from Orders', async (optionName, expectedBody) => {
     await renderOrders();

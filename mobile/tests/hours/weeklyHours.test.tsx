@@ -55,7 +55,7 @@ describe('weekly view', () => {
     ).toEqual([
       'Saturday: Open all day',
       'Sunday: Closed',
-      'Monday · today: 6:00 PM – 2:00 AM next day',
+      'Monday · Today: 6:00 PM – 2:00 AM next day',
       'Tuesday: Closed',
       'Wednesday: Closed',
       'Thursday: Closed',

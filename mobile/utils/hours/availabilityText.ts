@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 
 import { t } from '@/services/i18n';
 import { getServerTime } from '@/services/serverClock';
@@ -7,7 +7,7 @@ import { formatClockTime, formatFutureInstant } from '@/utils/dateFormat';
 import type { Availability } from './availability';
 
 /** Omits the date within 24 hours, where the time of day is unambiguous. */
-function formatEndTime(timestamp: string, timeZone: string): string {
+export function formatEndTime(timestamp: string, timeZone: string): string {
   return Date.parse(timestamp) - getServerTime() < millisecondsInDay
     ? formatClockTime(timestamp, timeZone)
     : formatFutureInstant(timestamp, timeZone);
@@ -25,10 +25,13 @@ export function describeAvailability(availability: Availability, timeZone: strin
   if (!isOpen) {
     return describeClosure(t('hours.status.closed'), availability, timeZone);
   }
-  if (closesAt) {
-    return t('hours.availability.until.open', { time: formatEndTime(closesAt, timeZone) });
+  if (closesAt === undefined) {
+    return t('hours.status.open');
   }
-  return t(closesAt === null ? 'hours.availability.alwaysOpen' : 'hours.status.open');
+  // A store that never closes by its weekly hours still has a `closesAt` for a distant holiday.
+  return closesAt === null || Date.parse(closesAt) - getServerTime() > millisecondsInWeek
+    ? t('hours.availability.alwaysOpen')
+    : t('hours.availability.until.open', { time: formatEndTime(closesAt, timeZone) });
 }
 
 /** What staff need beside the status: when it ends, or why the hours override it. */
