@@ -59,7 +59,12 @@ export function WeekdayPicker({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.tight,
+  },
   allDaysChip: { width: '100%' },
   dayChip: { minWidth: '31.5%', gap: 4, paddingHorizontal: 2 },
 });

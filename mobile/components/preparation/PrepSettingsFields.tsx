@@ -10,8 +10,8 @@ import { ToggleRow } from '@/components/ui/Toggle';
 import { colors } from '@/constants/theme';
 import type { PrepSettings } from '@/hooks/preparation/usePrepSettingsForm';
 import { t } from '@/services/i18n';
+import { PREP_MINUTES } from '@/utils/orders/timing';
 
-const STEP_MINUTES = 5;
 const DEFAULT_AUTO_REJECT_MINUTES = 20;
 
 type MinutesRowProps = Omit<ComponentProps<typeof Stepper>, 'children'> & { hint: string };
@@ -19,7 +19,7 @@ type MinutesRowProps = Omit<ComponentProps<typeof Stepper>, 'children'> & { hint
 function MinutesRow({ hint, ...stepperProps }: MinutesRowProps): ReactNode {
   const { label, value } = stepperProps;
   const stepper = (
-    <Stepper {...stepperProps} step={STEP_MINUTES}>
+    <Stepper {...stepperProps} step={PREP_MINUTES.step}>
       <AppText variant="headline" isTabular aria-label={`${label}: ${value}`}>
         {value}
       </AppText>
@@ -49,8 +49,8 @@ export function PrepSettingsFields({
           label={t('preparation.usual.label')}
           hint={t('preparation.usual.hint')}
           value={settings.defaultPrepMinutes}
-          min={5}
-          max={120}
+          min={PREP_MINUTES.min}
+          max={PREP_MINUTES.max}
           isDisabled={isDisabled}
           onChange={(defaultPrepMinutes) => onEdit({ defaultPrepMinutes })}
         />
@@ -60,7 +60,7 @@ export function PrepSettingsFields({
           hint={t('preparation.busyExtra.hint')}
           value={settings.busyExtraMinutes}
           min={0}
-          max={120}
+          max={PREP_MINUTES.max}
           isDisabled={isDisabled}
           onChange={(busyExtraMinutes) => onEdit({ busyExtraMinutes })}
         />

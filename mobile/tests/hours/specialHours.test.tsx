@@ -1,16 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { STORE_ID } from '../support/account';
+import { STORE_ID, STORE_URL } from '../support/account';
 import { api, getRequestBodies } from '../support/api';
-import {
-  buildIntervals,
-  buildSpecialHours,
-  mockSchedule,
-  pickValue,
-  pressControl,
-  STORE_URL,
-} from '../support/hours';
-import { receiveFrame, renderApp } from '../support/renderApp';
+import { buildIntervals, buildSpecialHours, mockSchedule, pickValue } from '../support/hours';
+import { pressControl, receiveFrame, renderApp } from '../support/renderApp';
 
 const LIST_URL = `${STORE_URL}/special-hours`;
 const ITEM_URL = '/special-hours/special-1';

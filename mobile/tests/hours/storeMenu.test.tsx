@@ -1,10 +1,10 @@
 import type { Permission } from '@jaras/api-client';
 import { screen } from '@testing-library/react-native';
 
-import { buildMembership, buildStore, STORE_ID } from '../support/account';
+import { buildMembership, buildStore, STORE_ID, STORE_URL } from '../support/account';
 import { api, buildPage } from '../support/api';
-import { buildClosedAvailability, mockSchedule, pressControl, STORE_URL } from '../support/hours';
-import { receiveFrame, renderApp } from '../support/renderApp';
+import { buildClosedAvailability, mockSchedule } from '../support/hours';
+import { pressControl, receiveFrame, renderApp } from '../support/renderApp';
 
 const PATHS_BY_ROW = {
   'Edit store profile': '/settings/profile',

@@ -1,16 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildStore, STORE_ID } from '../support/account';
+import { buildStore, STORE_ID, STORE_URL } from '../support/account';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
-import {
-  buildAvailability,
-  buildClosedAvailability,
-  mockSchedule,
-  pressControl,
-  STORE_URL,
-} from '../support/hours';
+import { buildAvailability, buildClosedAvailability, mockSchedule } from '../support/hours';
 import {
   advanceTime,
+  pressControl,
   receiveFrame,
   renderApp,
   setNetworkState,

@@ -1,9 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
 import { getCalendars, Weekday } from 'expo-localization';
 
+import { STORE_URL } from '../support/account';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
-import { buildWeek, mockSchedule, pickValue, pressControl, STORE_URL } from '../support/hours';
-import { renderApp, setNetworkState } from '../support/renderApp';
+import { buildWeek, mockSchedule, pickValue } from '../support/hours';
+import { pressControl, renderApp, setNetworkState } from '../support/renderApp';
 
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),

@@ -1,10 +1,9 @@
 import type { PrepStats, StoreRead } from '@jaras/api-client';
 import { screen } from '@testing-library/react-native';
 
-import { buildStore, STORE_ID } from '../support/account';
+import { buildStore, STORE_ID, STORE_URL } from '../support/account';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
-import { pressControl, STORE_URL } from '../support/hours';
-import { receiveFrame, renderApp } from '../support/renderApp';
+import { pressControl, receiveFrame, renderApp } from '../support/renderApp';
 
 const EMPTY_METRICS = {
   orderCount: 0,

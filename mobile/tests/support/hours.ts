@@ -1,11 +1,9 @@
 import type { AvailabilityRead, SpecialHoursRead, WeekdayHoursRead } from '@jaras/api-client';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildStore, STORE_ID } from './account';
+import { buildStore, STORE_ID, STORE_URL } from './account';
 import { api, buildPage } from './api';
-import { settleRequests } from './renderApp';
-
-export const STORE_URL = `/stores/${STORE_ID}`;
+import { pressControl, settleRequests } from './renderApp';
 
 /** Parses `09:00-13:00 18:00-02:00`. An empty `text` is a closed day. */
 export function buildIntervals(text: string) {
@@ -73,11 +71,6 @@ export function mockSchedule({
   api.onGet(`${STORE_URL}/availability`).reply(200, availability);
   api.onGet(`${STORE_URL}/hours`).reply(200, { days: week });
   api.onGet(`${STORE_URL}/special-hours`).reply(200, buildPage(specialHours));
-}
-
-export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settleRequests();
 }
 
 /** Opens the date or time field named `fieldName`, and confirms `value` in its picker. */
