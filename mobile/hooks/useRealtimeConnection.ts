@@ -20,7 +20,11 @@ export function useRealtimeConnection(): void {
     }
     realtimeConnection.start(getServerUrl(`/ws?token=${token}`).replace(/^http/, 'ws'));
     const unsubscribeFocus = focusManager.subscribe(() => realtimeConnection.checkConnection());
-    const unsubscribeOnline = onlineManager.subscribe(() => realtimeConnection.checkConnection());
+    const unsubscribeOnline = onlineManager.subscribe((isOnline) => {
+      realtimeConnection.checkConnection();
+      // A socket that died with the network still looks open until its ping times out.
+      if (isOnline) refetchPolledQueries();
+    });
     return () => {
       unsubscribeFocus();
       unsubscribeOnline();

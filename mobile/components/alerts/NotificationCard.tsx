@@ -38,7 +38,7 @@ export function NotificationCard({ notification }: { notification: NotificationR
         <AppText variant="label" weight={isUnread ? 700 : 500}>
           {title}
         </AppText>
-        <AppText variant="meta" color={isUnread ? colors.text : colors.textMuted} numberOfLines={2}>
+        <AppText variant="meta" color={isUnread ? colors.text : colors.textMuted}>
           {body}
         </AppText>
         <AppText variant="tag" weight={400} color={colors.textMuted}>

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { getAdapters } from '@/adapters';
 import { useOpenOrders } from '@/hooks/orders/useOpenOrders';
 import { useServerTime } from '@/hooks/useServerTime';
+import { isOverdue } from '@/utils/orders/timing';
 
 /** Plays one short sound and a haptic when a preparing order goes from on time to overdue. */
 export function OverdueOrderAlert(): ReactNode {
@@ -14,7 +15,7 @@ export function OverdueOrderAlert(): ReactNode {
   );
   const joinedOverdueIds = useServerTime((now) =>
     preparingOrders
-      .filter(({ readyBy }) => readyBy !== null && Date.parse(readyBy) < now)
+      .filter(({ readyBy }) => readyBy !== null && isOverdue(readyBy, now))
       .map(({ id }) => id)
       .join(),
   );

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { cacheOrder } from '@/hooks/orders/orderCache';
@@ -10,7 +11,6 @@ import {
   countActiveAlarms,
   emitPush,
   mockUnansweredOrders,
-  pressButton,
   resetPhoneState,
   setForeground,
   TWO_MEMBERSHIPS,
@@ -20,6 +20,7 @@ import { api, buildPage } from '../support/api';
 import { buildOrder } from '../support/orders';
 import {
   advanceTime,
+  pressControl,
   receiveFrame,
   renderApp,
   setNetworkState,
@@ -81,6 +82,17 @@ describe('a new order', () => {
     mockUnansweredOrders([firstOrder]);
 
     await setForeground(true);
+
+    expect(countActiveAlarms()).toBe(1);
+  });
+
+  test('is found when the network returns, before the WebSocket reconnects', async () => {
+    await renderApp('/store');
+    act(() => onlineManager.setOnline(false));
+    mockUnansweredOrders([firstOrder]);
+
+    act(() => onlineManager.setOnline(true));
+    await settleRequests();
 
     expect(countActiveAlarms()).toBe(1);
   });
@@ -183,7 +195,7 @@ describe('muting on Orders', () => {
   beforeEach(async () => {
     mockUnansweredOrders([firstOrder]);
     await renderApp('/');
-    await pressButton('Mute');
+    await pressControl('Mute');
   });
 
   test('lasts through a refetch', async () => {
@@ -211,7 +223,7 @@ describe('muting on Orders', () => {
   });
 
   test('can be undone', async () => {
-    await pressButton('Unmute');
+    await pressControl('Unmute');
 
     expect(countActiveAlarms()).toBe(1);
   });

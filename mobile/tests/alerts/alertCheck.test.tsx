@@ -1,15 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { testAdapters } from '../support/adapters';
-import {
-  mockPermission,
-  mockPushStatus,
-  pressButton,
-  resetPhoneState,
-  setForeground,
-} from '../support/alerts';
+import { mockPermission, mockPushStatus, resetPhoneState, setForeground } from '../support/alerts';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
-import { renderApp, setNetworkState } from '../support/renderApp';
+import { pressControl, renderApp, setNetworkState } from '../support/renderApp';
 
 const { push, sound } = testAdapters;
 
@@ -22,7 +16,7 @@ describe('the notice on Orders', () => {
     expect(push.requestPermission).not.toHaveBeenCalled();
     mockPermission('granted');
 
-    await pressButton(/so you hear new orders/);
+    await pressControl(/so you hear new orders/);
 
     expect(push.requestPermission).toHaveBeenCalled();
     expect(screen.queryByText('Turn on order alerts')).toBeNull();
@@ -32,7 +26,7 @@ describe('the notice on Orders', () => {
     mockPermission('denied');
     await renderApp('/');
 
-    await pressButton(/Alerts only appear while the app is open/);
+    await pressControl(/Alerts only appear while the app is open/);
 
     expect(push.openSettings).toHaveBeenCalled();
   });
@@ -82,7 +76,7 @@ describe('the alert check', () => {
     api.onPut('/device-token').reply(204);
     mockPushStatus();
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('On')).toBeOnTheScreen();
   });
@@ -91,7 +85,7 @@ describe('the alert check', () => {
 describe('the test alert', () => {
   async function pressTestButton() {
     await renderApp('/account/alerts');
-    await pressButton('Send a test alert');
+    await pressControl('Send a test alert');
   }
 
   test('goes through the server when push is available', async () => {

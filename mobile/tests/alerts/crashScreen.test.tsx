@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 
 import { testAdapters } from '../support/adapters';
-import { pressButton } from '../support/alerts';
-import { renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('@/components/alerts/NewOrderBanner', () => ({
@@ -26,7 +25,7 @@ test('a render error is reported and shows a translated screen', async () => {
 test('the error screen restarts the app', async () => {
   await renderApp('/notifications');
 
-  await pressButton('Restart Jaras');
+  await pressControl('Restart Jaras');
 
   expect(reloadAppAsync).toHaveBeenCalled();
 });

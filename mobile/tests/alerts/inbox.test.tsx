@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 
 import { STORE_ID } from '../support/account';
 import { testAdapters } from '../support/adapters';
-import { buildNotification, pressButton } from '../support/alerts';
+import { buildNotification } from '../support/alerts';
 import { api, buildPage, getRequestBodies } from '../support/api';
 import { NOW } from '../support/appState';
-import { receiveFrame, renderApp, setNetworkState } from '../support/renderApp';
+import { pressControl, receiveFrame, renderApp, setNetworkState } from '../support/renderApp';
 
 const INBOX_URL = `/stores/${STORE_ID}/notifications`;
 const messageFrame = {
@@ -24,7 +24,7 @@ test('the bell shows the unread count and opens the list', async () => {
   mockInbox([buildNotification()]);
   const app = await renderApp('/');
 
-  await pressButton('Notifications (1)');
+  await pressControl('Notifications (1)');
 
   expect(app.getPathname()).toBe('/notifications');
 });
@@ -55,7 +55,7 @@ test('marking all as read clears the markers', async () => {
   await renderApp('/notifications');
   mockInbox([buildNotification({ readAt: NOW })]);
 
-  await pressButton('Mark all as read');
+  await pressControl('Mark all as read');
 
   expect(screen.getByText('Nothing unread')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Unread/ })).toBeNull();
@@ -90,9 +90,9 @@ test.each([
 ] as const)('a tap on %j opens %s and marks it read', async (overrides, expectedUrl) => {
   mockInbox([buildNotification(overrides)]);
   const app = await renderApp('/');
-  await pressButton(/^Notifications/);
+  await pressControl(/^Notifications/);
 
-  await pressButton(/Alert title/);
+  await pressControl(/Alert title/);
 
   expect(app.getPathnameWithParams()).toBe(expectedUrl);
   expect(getRequestBodies('post', '/notifications/notification-1/read')).toHaveLength(1);
@@ -102,7 +102,7 @@ test('a message on another screen sounds and offers its chat', async () => {
   const app = await renderApp('/store');
 
   await receiveFrame(messageFrame);
-  await pressButton('View');
+  await pressControl('View');
 
   expect(testAdapters.sound.playSound).toHaveBeenCalledWith('update');
   expect(app.getPathname()).toBe('/orders/order-1/chat');

@@ -5,10 +5,10 @@ import { usePreferencesStore } from '@/stores/preferences';
 
 import { buildMembership, buildStore, STORE_ID } from '../support/account';
 import { testAdapters } from '../support/adapters';
-import { emitPush, mockUnansweredOrders, pressButton, TWO_MEMBERSHIPS } from '../support/alerts';
+import { emitPush, mockUnansweredOrders, TWO_MEMBERSHIPS } from '../support/alerts';
 import { api } from '../support/api';
 import { buildOrder } from '../support/orders';
-import { renderApp, settleRequests } from '../support/renderApp';
+import { pressControl, renderApp, settleRequests } from '../support/renderApp';
 
 const OTHER_STORE_TAP = {
   action: 'opened',
@@ -33,7 +33,7 @@ test("the banner names another store's order and switches to it", async () => {
   mockUnansweredOrders([buildOrder({ storeId: 'store-2' })]);
   const app = await renderApp('/store', { memberships: TWO_MEMBERSHIPS });
 
-  await pressButton(/Just arrived · Corner Cafe/);
+  await pressControl(/Just arrived · Corner Cafe/);
 
   expect(app.getPathname()).toBe('/orders/order-1');
   expect(getSelectedStoreId()).toBe('store-2');
@@ -43,7 +43,7 @@ test('on an unanswered order, the banner leads to the next one', async () => {
   mockUnansweredOrders([buildOrder(), buildOrder({ id: 'order-2' })]);
   const app = await renderApp('/orders/order-1');
 
-  await pressButton(/2 new orders/);
+  await pressControl(/2 new orders/);
 
   expect(app.getPathname()).toBe('/orders/order-2');
 });
@@ -77,7 +77,7 @@ test('an unsaved form that the user keeps prevents the store switch', async () =
   await openEditedProfileForm();
 
   await emitPush(OTHER_STORE_TAP);
-  await pressButton('Keep editing');
+  await pressControl('Keep editing');
 
   expect(screen.getByDisplayValue('New name')).toBeOnTheScreen();
   expect(getSelectedStoreId()).not.toBe('store-2');
@@ -87,7 +87,7 @@ test("discarding an unsaved form continues to the other store's order", async ()
   const app = await openEditedProfileForm();
 
   await emitPush(OTHER_STORE_TAP);
-  await pressButton('Discard');
+  await pressControl('Discard');
 
   expect(app.getPathname()).toBe('/orders/order-1');
 });

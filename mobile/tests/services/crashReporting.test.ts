@@ -6,11 +6,15 @@ const mockSendEnvelope = jest.fn(async () => ({}));
 
 // The real client, with a transport that records each envelope and sends nothing.
 jest.mock('@sentry/react-native', () => {
+  // Importing Sentry starts an interval, which would keep Jest from exiting.
+  jest.useFakeTimers();
   const sentry = jest.requireActual('@sentry/react-native');
   const transport = () => ({ send: mockSendEnvelope, flush: async () => true });
   return {
     ...sentry,
-    init: jest.fn((options) => sentry.init({ ...options, enableNative: false, transport })),
+    init: jest.fn((options) =>
+      sentry.init({ ...options, enableNative: false, patchGlobalPromise: false, transport }),
+    ),
   };
 });
 

@@ -1,6 +1,6 @@
 import type { NotificationRead, OrderDetail, PushStatus } from '@jaras/api-client';
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import type { AlertPermission, PushEvent } from '@/adapters/push';
 
@@ -64,10 +64,5 @@ export async function setForeground(isForeground: boolean) {
 
 export async function emitPush(event: PushEvent) {
   act(() => testAdapters.push.onNotification.mock.lastCall![0](event));
-  await settleRequests();
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
   await settleRequests();
 }
