@@ -20,7 +20,13 @@ interface CategoryActionsSheetProps {
 }
 
 /** Renames or deletes a category, and moves it without dragging. */
-export function CategoryActionsSheet({ category, index, categoryCount, onMove, onClose }: CategoryActionsSheetProps): ReactNode {
+export function CategoryActionsSheet({
+  category,
+  index,
+  categoryCount,
+  onMove,
+  onClose,
+}: CategoryActionsSheetProps): ReactNode {
   const isOffline = useIsOffline();
   const deletion = useCategoryDeletion();
   const [isRenaming, setIsRenaming] = useState(false);
@@ -69,7 +75,13 @@ export function CategoryActionsSheet({ category, index, categoryCount, onMove, o
           onPress={() => moveToIndex(index + 1)}
         />
       </View>
-      <Button variant="outline" icon="edit-2" label={t('products.categories.rename')} isDisabled={isOffline} onPress={() => setIsRenaming(true)} />
+      <Button
+        variant="outline"
+        icon="edit-2"
+        label={t('products.categories.rename')}
+        isDisabled={isOffline}
+        onPress={() => setIsRenaming(true)}
+      />
       <Button
         variant="dangerOutline"
         icon="trash-2"

@@ -27,7 +27,11 @@ export function CategoryList({ savedCategories }: { savedCategories: CategoryRea
   const uncategorisedCount = useProductCounts()?.uncategorised ?? 0;
   const { categories, saveOrder } = useCategoryOrder(savedCategories);
   const categoryIds = useMemo(() => categories.map(({ id }) => id), [categories]);
-  const { scrollRef, viewportHeight, ...dragProps } = useCategoryDrag(categoryIds, rowHeight, saveOrder);
+  const { scrollRef, viewportHeight, ...dragProps } = useCategoryDrag(
+    categoryIds,
+    rowHeight,
+    saveOrder,
+  );
   const [selectedId, setSelectedId] = useState<string>();
   const selectedCategory = categories.find(({ id }) => id === selectedId);
 
@@ -55,7 +59,10 @@ export function CategoryList({ savedCategories }: { savedCategories: CategoryRea
             tone="neutral"
             icon="inbox"
             title={t('products.uncategorised')}
-            message={joinParts(t('products.count', { count: uncategorisedCount }), t('products.categories.alwaysLast'))}
+            message={joinParts(
+              t('products.count', { count: uncategorisedCount }),
+              t('products.categories.alwaysLast'),
+            )}
           />
         )}
       </Animated.ScrollView>

@@ -25,10 +25,19 @@ interface CategoryNameSheetProps {
   onClose: () => void;
 }
 
-export function CategoryNameSheet({ category, onSaved, onClose }: CategoryNameSheetProps): ReactNode {
+export function CategoryNameSheet({
+  category,
+  onSaved,
+  onClose,
+}: CategoryNameSheetProps): ReactNode {
   const isOffline = useIsOffline();
   const categorySave = useCategorySave(category);
-  const { control, handleSubmit, setError, formState: { isDirty } } = useForm({
+  const {
+    control,
+    handleSubmit,
+    setError,
+    formState: { isDirty },
+  } = useForm({
     resolver: zodResolver(categorySchema),
     defaultValues: { name: category?.name ?? '' },
   });
@@ -50,10 +59,20 @@ export function CategoryNameSheet({ category, onSaved, onClose }: CategoryNameSh
   }
 
   const footer = (
-    <Button size="main" label={t(category ? 'common.save' : 'common.add')} isDisabled={isOffline} isLoading={categorySave.isPending} onPress={submitForm} />
+    <Button
+      size="main"
+      label={t(category ? 'common.save' : 'common.add')}
+      isDisabled={isOffline}
+      isLoading={categorySave.isPending}
+      onPress={submitForm}
+    />
   );
   return (
-    <Sheet title={t(category ? 'products.categories.rename' : 'products.categories.add')} footer={footer} onClose={requestClose}>
+    <Sheet
+      title={t(category ? 'products.categories.rename' : 'products.categories.add')}
+      footer={footer}
+      onClose={requestClose}
+    >
       <FormTextField
         control={control}
         name="name"

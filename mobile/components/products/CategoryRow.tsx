@@ -23,7 +23,15 @@ interface CategoryRowProps extends Pick<CategoryDrag, 'order' | 'activeDrag' | '
   onPress: () => void;
 }
 
-export function CategoryRow({ category: { id, name, productCount }, index, height, order, activeDrag, createGesture, onPress }: CategoryRowProps): ReactNode {
+export function CategoryRow({
+  category: { id, name, productCount },
+  index,
+  height,
+  order,
+  activeDrag,
+  createGesture,
+  onPress,
+}: CategoryRowProps): ReactNode {
   const isOffline = useIsOffline();
   // Derived, so that the style runs when this row moves and not on each frame of another's drag.
   const draggedTop = useDerivedValue(() => {
@@ -41,7 +49,9 @@ export function CategoryRow({ category: { id, name, productCount }, index, heigh
     return {
       zIndex: top === null ? 0 : 1,
       borderColor: top === null ? colors.cardBorder : tones.amber.border,
-      transform: [{ translateY: top ?? withTiming(restingTop.get(), { duration: SHIFT_DURATION_MS }) }],
+      transform: [
+        { translateY: top ?? withTiming(restingTop.get(), { duration: SHIFT_DURATION_MS }) },
+      ],
     };
   });
   return (
@@ -51,7 +61,11 @@ export function CategoryRow({ category: { id, name, productCount }, index, heigh
           <Icon name="menu" color={isOffline ? colors.cardBorder : colors.controlBorder} />
         </View>
       </GestureDetector>
-      <Touchable accessibilityHint={t('products.categories.rowHint')} style={styles.button} onPress={onPress}>
+      <Touchable
+        accessibilityHint={t('products.categories.rowHint')}
+        style={styles.button}
+        onPress={onPress}
+      >
         <View style={styles.texts}>
           <AppText variant="label" numberOfLines={1}>
             {name}
@@ -78,6 +92,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   handle: { width: sizes.button, alignItems: 'center', justifyContent: 'center' },
-  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.tight, paddingEnd: spacing.card },
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tight,
+    paddingEnd: spacing.card,
+  },
   texts: { flex: 1 },
 });

@@ -18,7 +18,10 @@ import { CategoryNameSheet } from './CategoryNameSheet';
 export function DetailsSection({ form: { control } }: { form: ProductForm }): ReactNode {
   const isOffline = useIsOffline();
   const { data: categories = [] } = useCategories();
-  const { value: categoryId, onChange: setCategoryId } = useController({ control, name: 'categoryId' }).field;
+  const { value: categoryId, onChange: setCategoryId } = useController({
+    control,
+    name: 'categoryId',
+  }).field;
   const [isAddingCategory, setIsAddingCategory] = useState(false);
   const categoryOptions = [
     ...categories.map(({ id, name }) => ({ value: id, label: name })),
@@ -29,10 +32,20 @@ export function DetailsSection({ form: { control } }: { form: ProductForm }): Re
       <SectionHeading title={t('products.editor.details')} />
       <Card>
         <FormTextField control={control} name="name" label={t('products.editor.name')} />
-        <FormTextField control={control} name="description" label={t('products.editor.description')} multiline />
+        <FormTextField
+          control={control}
+          name="description"
+          label={t('products.editor.description')}
+          multiline
+        />
         <View style={styles.categoryRow}>
           <View style={styles.categoryField}>
-            <SelectField label={t('products.editor.category')} options={categoryOptions} value={categoryId} onChange={setCategoryId} />
+            <SelectField
+              label={t('products.editor.category')}
+              options={categoryOptions}
+              value={categoryId}
+              onChange={setCategoryId}
+            />
           </View>
           <IconButton
             icon="plus"
@@ -45,7 +58,10 @@ export function DetailsSection({ form: { control } }: { form: ProductForm }): Re
         </View>
       </Card>
       {isAddingCategory && (
-        <CategoryNameSheet onSaved={({ id }) => setCategoryId(id)} onClose={() => setIsAddingCategory(false)} />
+        <CategoryNameSheet
+          onSaved={({ id }) => setCategoryId(id)}
+          onClose={() => setIsAddingCategory(false)}
+        />
       )}
     </>
   );

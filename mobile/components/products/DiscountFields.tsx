@@ -16,8 +16,14 @@ interface DiscountFieldsProps {
 
 export function DiscountFields({ form, valueLabel, unit }: DiscountFieldsProps): ReactNode {
   const { control, trigger } = form;
-  const [price, discountType, discountValue] = useWatch({ control, name: ['price', 'discountType', 'discountValue'] });
-  const { value: discountStart, onChange: setStart } = useController({ control, name: 'discountStart' }).field;
+  const [price, discountType, discountValue] = useWatch({
+    control,
+    name: ['price', 'discountType', 'discountValue'],
+  });
+  const { value: discountStart, onChange: setStart } = useController({
+    control,
+    name: 'discountStart',
+  }).field;
   const {
     field: { value: discountEnd, onChange: setEnd },
     fieldState: { error: endError },
@@ -30,7 +36,13 @@ export function DiscountFields({ form, valueLabel, unit }: DiscountFieldsProps):
 
   return (
     <>
-      <FormTextField control={control} name="discountValue" label={valueLabel} keyboardType="decimal-pad" unit={unit} />
+      <FormTextField
+        control={control}
+        name="discountValue"
+        label={valueLabel}
+        keyboardType="decimal-pad"
+        unit={unit}
+      />
       <DiscountPreview {...{ price, discountType, discountValue, discountStart, discountEnd }} />
       <DateTimeField
         mode="date"

@@ -7,7 +7,13 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { useMembership } from '@/context/AccountContext';
 import { t } from '@/services/i18n';
 import { getToday } from '@/utils/dateFormat';
-import { describePeriod, type Discount, type DiscountPeriod, getPeriodState, previewPrices } from '@/utils/products/discounts';
+import {
+  describePeriod,
+  type Discount,
+  type DiscountPeriod,
+  getPeriodState,
+  previewPrices,
+} from '@/utils/products/discounts';
 
 import { PriceLabel } from './PriceLabel';
 

@@ -18,14 +18,24 @@ interface ImageTileProps {
   onSetCover: () => void;
 }
 
-export function ImageTile({ image, index, onRetry, onRemove, onSetCover }: ImageTileProps): ReactNode {
+export function ImageTile({
+  image,
+  index,
+  onRetry,
+  onRemove,
+  onSetCover,
+}: ImageTileProps): ReactNode {
   const { uri, url, progress = 0, error } = image;
   const isCover = index === 0;
   const number = index + 1;
   return (
     <Card style={[styles.tile, isCover && styles.cover]}>
       <View style={styles.picture}>
-        <Image source={uri} accessibilityLabel={t('products.images.photo', { number })} style={StyleSheet.absoluteFill} />
+        <Image
+          source={uri}
+          accessibilityLabel={t('products.images.photo', { number })}
+          style={StyleSheet.absoluteFill}
+        />
         {!url && <UploadOverlay progress={progress} hasFailed={Boolean(error)} onRetry={onRetry} />}
         {isCover && url ? (
           <View style={styles.coverTag}>
@@ -34,8 +44,19 @@ export function ImageTile({ image, index, onRetry, onRemove, onSetCover }: Image
         ) : null}
       </View>
       <View style={styles.actions}>
-        {!isCover && <IconButton icon="star" label={t('products.images.setCover', { number })} onPress={onSetCover} />}
-        <IconButton icon="trash-2" color={tones.red.text} label={t('products.images.remove', { number })} onPress={onRemove} />
+        {!isCover && (
+          <IconButton
+            icon="star"
+            label={t('products.images.setCover', { number })}
+            onPress={onSetCover}
+          />
+        )}
+        <IconButton
+          icon="trash-2"
+          color={tones.red.text}
+          label={t('products.images.remove', { number })}
+          onPress={onRemove}
+        />
       </View>
     </Card>
   );

@@ -17,7 +17,14 @@ import { ImageTile } from './ImageTile';
 
 const CELL_PADDING = spacing.tight / 2;
 
-export function ImagesSection({ images, uploadError, addImage, retryUpload, removeImage, setCover }: ProductImages): ReactNode {
+export function ImagesSection({
+  images,
+  uploadError,
+  addImage,
+  retryUpload,
+  removeImage,
+  setCover,
+}: ProductImages): ReactNode {
   const isOffline = useIsOffline();
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   const remainingCount = MAX_IMAGE_COUNT - images.length;
@@ -43,7 +50,11 @@ export function ImagesSection({ images, uploadError, addImage, retryUpload, remo
         ))}
         {remainingCount > 0 && (
           <View style={[styles.cell, styles.addCell]}>
-            <Touchable disabled={isOffline} style={styles.addButton} onPress={() => setIsChoosingSource(true)}>
+            <Touchable
+              disabled={isOffline}
+              style={styles.addButton}
+              onPress={() => setIsChoosingSource(true)}
+            >
               <IconTile icon="camera" tone="amber" isRound />
               <AppText variant="meta" weight={600} isCentered>
                 {t('common.photo.add')}
@@ -52,9 +63,15 @@ export function ImagesSection({ images, uploadError, addImage, retryUpload, remo
           </View>
         )}
       </View>
-      {uploadError ? <FieldError message={t('products.images.failed', { reason: describeError(uploadError) })} /> : null}
+      {uploadError ? (
+        <FieldError message={t('products.images.failed', { reason: describeError(uploadError) })} />
+      ) : null}
       {isChoosingSource && (
-        <ImageSourceSheet maxCount={remainingCount} onChoose={addImage} onClose={() => setIsChoosingSource(false)} />
+        <ImageSourceSheet
+          maxCount={remainingCount}
+          onChoose={addImage}
+          onClose={() => setIsChoosingSource(false)}
+        />
       )}
     </>
   );

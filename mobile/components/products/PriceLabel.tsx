@@ -14,7 +14,11 @@ interface PriceLabelProps {
 }
 
 /** What customers pay, followed by the struck-out list price if that differs. */
-export function PriceLabel({ price, discountedPrice, variant = 'label' }: PriceLabelProps): ReactNode {
+export function PriceLabel({
+  price,
+  discountedPrice,
+  variant = 'label',
+}: PriceLabelProps): ReactNode {
   const { storeCurrency } = useMembership();
   return (
     <View style={styles.prices}>
@@ -37,6 +41,12 @@ export function PriceLabel({ price, discountedPrice, variant = 'label' }: PriceL
 }
 
 const styles = StyleSheet.create({
-  prices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6, paddingVertical: 2 },
+  prices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+    paddingVertical: 2,
+  },
   listPrice: { textDecorationLine: 'line-through' },
 });

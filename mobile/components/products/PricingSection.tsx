@@ -19,15 +19,29 @@ export function PricingSection({ form }: { form: ProductForm }): ReactNode {
   const { control } = form;
   const currencySymbol = getCurrencySymbol(useMembership().storeCurrency);
   const { value: discountType, onChange } = useController({ control, name: 'discountType' }).field;
-  const segments = Object.values(DiscountType).map((value) => ({ value, label: t(`products.discount.types.${value}`) }));
+  const segments = Object.values(DiscountType).map((value) => ({
+    value,
+    label: t(`products.discount.types.${value}`),
+  }));
   return (
     <>
       <SectionHeading title={t('products.editor.pricing')} />
       <Card>
-        <FormTextField control={control} name="price" label={t('products.editor.price')} keyboardType="decimal-pad" unit={currencySymbol} />
+        <FormTextField
+          control={control}
+          name="price"
+          label={t('products.editor.price')}
+          keyboardType="decimal-pad"
+          unit={currencySymbol}
+        />
         <FieldFrame label={t('products.discount.label')}>
           <View style={styles.types}>
-            <SegmentedControl label={t('products.discount.label')} segments={segments} value={discountType} onChange={onChange} />
+            <SegmentedControl
+              label={t('products.discount.label')}
+              segments={segments}
+              value={discountType}
+              onChange={onChange}
+            />
           </View>
         </FieldFrame>
         {discountType !== 'none' && (

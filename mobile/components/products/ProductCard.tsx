@@ -28,7 +28,10 @@ interface ProductCardProps {
   onSwitchOff: (product: ProductRead) => void;
 }
 
-export const ProductCard = memo(function ProductCard({ product, onSwitchOff }: ProductCardProps): ReactNode {
+export const ProductCard = memo(function ProductCard({
+  product,
+  onSwitchOff,
+}: ProductCardProps): ReactNode {
   const { storeTimezone } = useMembership();
   const isOffline = useIsOffline();
   const { isAvailable, changeAvailability } = useAvailabilityControls(product);
@@ -36,10 +39,17 @@ export const ProductCard = memo(function ProductCard({ product, onSwitchOff }: P
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Touchable style={[styles.row, styles.flexible]} onPress={() => router.navigate(`/catalog/${product.id}`)}>
+        <Touchable
+          style={[styles.row, styles.flexible]}
+          onPress={() => router.navigate(`/catalog/${product.id}`)}
+        >
           <View aria-hidden style={[styles.thumbnail, !isAvailable && styles.unavailable]}>
             {coverUrl ? (
-              <Image source={getThumbnailUrl(coverUrl)} recyclingKey={coverUrl} style={StyleSheet.absoluteFill} />
+              <Image
+                source={getThumbnailUrl(coverUrl)}
+                recyclingKey={coverUrl}
+                style={StyleSheet.absoluteFill}
+              />
             ) : (
               <Icon name="image" size={22} color={colors.controlBorder} />
             )}
@@ -60,10 +70,14 @@ export const ProductCard = memo(function ProductCard({ product, onSwitchOff }: P
           label={t('products.availability.toggle', { name: product.name })}
           value={isAvailable}
           isDisabled={isOffline}
-          onChange={(available) => (available ? changeAvailability({ available }) : onSwitchOff(product))}
+          onChange={(available) =>
+            available ? changeAvailability({ available }) : onSwitchOff(product)
+          }
         />
       </View>
-      {product.stockLevel !== 'untracked' && <StockRow product={product} level={product.stockLevel} />}
+      {product.stockLevel !== 'untracked' && (
+        <StockRow product={product} level={product.stockLevel} />
+      )}
     </Card>
   );
 });

@@ -13,7 +13,11 @@ import { t } from '@/services/i18n';
 import { requestConfirmation } from '@/stores/confirmation';
 import { useIsOffline } from '@/stores/connectivity';
 import { showSuccessMessage } from '@/stores/snackbar';
-import { type ProductFields, productFormSchema, type ProductFormValues } from '@/utils/products/productForm';
+import {
+  type ProductFields,
+  productFormSchema,
+  type ProductFormValues,
+} from '@/utils/products/productForm';
 
 import { DetailsSection } from './DetailsSection';
 import { ImagesSection } from './ImagesSection';
@@ -41,9 +45,19 @@ function confirmSaveWithoutImages(): Promise<boolean> {
   });
 }
 
-export function ProductEditor({ values, imageUrls, product, warning }: ProductEditorProps): ReactNode {
+export function ProductEditor({
+  values,
+  imageUrls,
+  product,
+  warning,
+}: ProductEditorProps): ReactNode {
   const isOffline = useIsOffline();
-  const form = useForm({ resolver: zodResolver(productFormSchema), mode: 'onTouched', values, resetOptions: KEEP_USER_INPUT });
+  const form = useForm({
+    resolver: zodResolver(productFormSchema),
+    mode: 'onTouched',
+    values,
+    resetOptions: KEEP_USER_INPUT,
+  });
   const images = useProductImages(imageUrls);
   const productSave = useProductSave(product);
   const { closeScreen } = useDiscardGuard(form.formState.isDirty || images.isEdited);

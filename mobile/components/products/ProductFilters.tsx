@@ -19,7 +19,11 @@ interface ProductFiltersProps {
 export function ProductFilters({ value, counts, onChange }: ProductFiltersProps): ReactNode {
   return (
     <ChipRow>
-      <Chip label={t('products.filters.all')} isSelected={!value} onPress={() => onChange(undefined)} />
+      <Chip
+        label={t('products.filters.all')}
+        isSelected={!value}
+        onPress={() => onChange(undefined)}
+      />
       {FILTERS.map(({ filter, countField }) => {
         const name = t(`products.filters.${filter}`);
         const count = counts?.[countField];

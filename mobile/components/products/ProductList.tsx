@@ -37,7 +37,10 @@ export function ProductList({ search, filter, onClearCriteria }: ProductListProp
   const categories = useCategories().data;
   const refreshProps = usePullToRefresh(() => refetchCatalog(storeId));
   const [productToSwitchOff, setProductToSwitchOff] = useState<ProductRead>();
-  const rows = useMemo(() => products && createProductRows(products, categories ?? []), [products, categories]);
+  const rows = useMemo(
+    () => products && createProductRows(products, categories ?? []),
+    [products, categories],
+  );
   const renderRow = useCallback(
     ({ item }: ListRenderItemInfo<ProductListRow>) =>
       item.type === 'heading' ? (
@@ -54,14 +57,22 @@ export function ProductList({ search, filter, onClearCriteria }: ProductListProp
         icon="search"
         title={t('products.noMatches.title')}
         hint={t('products.noMatches.hint')}
-        action={{ label: t('products.noMatches.action'), variant: 'outline', onPress: onClearCriteria }}
+        action={{
+          label: t('products.noMatches.action'),
+          variant: 'outline',
+          onPress: onClearCriteria,
+        }}
       />
     ) : (
       <EmptyState
         icon="package"
         title={t('products.empty.title')}
         hint={t('products.empty.hint')}
-        action={{ label: t('products.empty.action'), icon: 'plus', onPress: () => router.navigate('/catalog/new') }}
+        action={{
+          label: t('products.empty.action'),
+          icon: 'plus',
+          onPress: () => router.navigate('/catalog/new'),
+        }}
       />
     );
   return (
@@ -78,7 +89,10 @@ export function ProductList({ search, filter, onClearCriteria }: ProductListProp
         {...refreshProps}
       />
       {productToSwitchOff && (
-        <UnavailabilitySheet product={productToSwitchOff} onClose={() => setProductToSwitchOff(undefined)} />
+        <UnavailabilitySheet
+          product={productToSwitchOff}
+          onClose={() => setProductToSwitchOff(undefined)}
+        />
       )}
     </>
   );

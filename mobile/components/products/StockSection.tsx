@@ -20,8 +20,14 @@ interface StockSectionProps {
 
 export function StockSection({ form: { control }, product }: StockSectionProps): ReactNode {
   const { storeTimezone } = useMembership();
-  const { value: isAvailable, onChange: setIsAvailable } = useController({ control, name: 'available' }).field;
-  const { value: isTracked, onChange: setIsTracked } = useController({ control, name: 'trackStock' }).field;
+  const { value: isAvailable, onChange: setIsAvailable } = useController({
+    control,
+    name: 'available',
+  }).field;
+  const { value: isTracked, onChange: setIsTracked } = useController({
+    control,
+    name: 'trackStock',
+  }).field;
   const { reservedQty = 0, unavailableUntil = null } = product ?? {};
   return (
     <>
@@ -29,17 +35,36 @@ export function StockSection({ form: { control }, product }: StockSectionProps):
       <Card>
         <ToggleRow
           label={t('products.availability.available')}
-          hint={isAvailable ? t('products.availability.availableHint') : describeUnavailability(unavailableUntil, storeTimezone)}
+          hint={
+            isAvailable
+              ? t('products.availability.availableHint')
+              : describeUnavailability(unavailableUntil, storeTimezone)
+          }
           value={isAvailable}
           onChange={setIsAvailable}
         />
         <Divider />
-        <ToggleRow label={t('products.stock.track')} hint={t('products.stock.trackHint')} value={isTracked} onChange={setIsTracked} />
+        <ToggleRow
+          label={t('products.stock.track')}
+          hint={t('products.stock.trackHint')}
+          value={isTracked}
+          onChange={setIsTracked}
+        />
         {isTracked && (
-          <FormTextField control={control} name="stockQty" label={t('products.stock.quantity')} keyboardType="number-pad" selectTextOnFocus />
+          <FormTextField
+            control={control}
+            name="stockQty"
+            label={t('products.stock.quantity')}
+            keyboardType="number-pad"
+            selectTextOnFocus
+          />
         )}
         {isTracked && reservedQty > 0 && (
-          <Notice tone="blue" icon="lock" message={t('products.stock.reservedNotice', { count: reservedQty })} />
+          <Notice
+            tone="blue"
+            icon="lock"
+            message={t('products.stock.reservedNotice', { count: reservedQty })}
+          />
         )}
       </Card>
     </>

@@ -11,7 +11,12 @@ import {
 import type { InfiniteData } from '@tanstack/react-query';
 
 import { queryClient } from '@/services/queryClient';
-import { findProduct, isOutdated, removeProduct, upsertProduct } from '@/utils/products/productPages';
+import {
+  findProduct,
+  isOutdated,
+  removeProduct,
+  upsertProduct,
+} from '@/utils/products/productPages';
 import { createProductPredicate, type ProductCriteria } from '@/utils/products/search';
 
 type ProductList = InfiniteData<ProductPage>;
@@ -29,7 +34,9 @@ function updateProductLists(
   storeId: string,
   updatePages: (pages: ProductPage[], criteria: ProductCriteria) => ProductPage[],
 ): void {
-  const queries = queryClient.getQueryCache().findAll({ queryKey: getListProductsQueryKey(storeId) });
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: getListProductsQueryKey(storeId) });
   for (const query of queries) {
     const criteria = query.queryKey[1] as ProductCriteria;
     const applyUpdate = (): void => {
@@ -49,7 +56,9 @@ function updateProductLists(
 }
 
 export function findCachedProduct(storeId: string, productId: string): ProductRead | undefined {
-  const lists = queryClient.getQueriesData<ProductList>({ queryKey: getListProductsQueryKey(storeId) });
+  const lists = queryClient.getQueriesData<ProductList>({
+    queryKey: getListProductsQueryKey(storeId),
+  });
   const pages = lists.flatMap(([, list]) => list?.pages ?? []);
   return findProduct(pages, productId);
 }
@@ -68,7 +77,9 @@ export function cacheProduct(product: ProductRead): void {
     // If a tap on + took its row out of the Sold out filter, the next tap would hit another row.
     const isRetained = listedProduct !== undefined && hasRecentStockAdjustment(id);
     const isMatch = createProductPredicate(criteria);
-    return isRetained || isMatch(product) ? upsertProduct(pages, product, categories ?? []) : removeProduct(pages, id);
+    return isRetained || isMatch(product)
+      ? upsertProduct(pages, product, categories ?? [])
+      : removeProduct(pages, id);
   });
 }
 

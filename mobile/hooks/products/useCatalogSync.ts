@@ -1,4 +1,9 @@
-import { getGetProductQueryKey, getListProductsQueryKey, getProduct, RequestFailure } from '@jaras/api-client';
+import {
+  getGetProductQueryKey,
+  getListProductsQueryKey,
+  getProduct,
+  RequestFailure,
+} from '@jaras/api-client';
 
 import { useServerFrame } from '@/hooks/useServerFrame';
 import { queryClient } from '@/services/queryClient';

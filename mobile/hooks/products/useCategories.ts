@@ -9,7 +9,12 @@ import {
   type RequestFailure,
   updateCategory,
 } from '@jaras/api-client';
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useMembership } from '@/context/AccountContext';
@@ -27,12 +32,20 @@ interface CategoryOrder {
   saveOrder: (categoryIds: string[]) => void;
 }
 
-function updateCachedCategories(storeId: string, update: (categories: CategoryRead[]) => CategoryRead[]): void {
-  queryClient.setQueryData<CategoryRead[]>(getListCategoriesQueryKey(storeId), (categories) => categories && update(categories));
+function updateCachedCategories(
+  storeId: string,
+  update: (categories: CategoryRead[]) => CategoryRead[],
+): void {
+  queryClient.setQueryData<CategoryRead[]>(
+    getListCategoriesQueryKey(storeId),
+    (categories) => categories && update(categories),
+  );
 }
 
 function sortCategories(categories: CategoryRead[], categoryIds: string[]): CategoryRead[] {
-  return [...categories].sort((first, second) => categoryIds.indexOf(first.id) - categoryIds.indexOf(second.id));
+  return [...categories].sort(
+    (first, second) => categoryIds.indexOf(first.id) - categoryIds.indexOf(second.id),
+  );
 }
 
 export function useCategories(): UseQueryResult<CategoryRead[]> {
@@ -45,10 +58,13 @@ export function useCategories(): UseQueryResult<CategoryRead[]> {
 }
 
 /** Renames `category`, or adds a category if that is undefined. */
-export function useCategorySave(category: CategoryRead | undefined): UseMutationResult<CategoryRead, RequestFailure, CategoryWrite> {
+export function useCategorySave(
+  category: CategoryRead | undefined,
+): UseMutationResult<CategoryRead, RequestFailure, CategoryWrite> {
   const { storeId } = useMembership();
   return useMutation({
-    mutationFn: (body) => (category ? updateCategory(category.id, body) : createCategory(storeId, body)),
+    mutationFn: (body) =>
+      category ? updateCategory(category.id, body) : createCategory(storeId, body),
     meta: { handlesError: true },
     onSuccess(saved) {
       updateCachedCategories(storeId, (categories) =>
@@ -65,7 +81,9 @@ export function useCategoryDeletion(): UseMutationResult<void, RequestFailure, s
   return useMutation({
     mutationFn: (categoryId) => deleteCategory(categoryId),
     onSuccess(_response, categoryId) {
-      updateCachedCategories(storeId, (categories) => categories.filter(({ id }) => id !== categoryId));
+      updateCachedCategories(storeId, (categories) =>
+        categories.filter(({ id }) => id !== categoryId),
+      );
       showSuccessMessage(t('products.categories.deleted'));
       void refetchCatalog(storeId);
     },

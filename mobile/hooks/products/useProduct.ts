@@ -7,7 +7,12 @@ import {
   type RequestFailure,
   updateProduct,
 } from '@jaras/api-client';
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
@@ -27,7 +32,9 @@ export function useProduct(productId: string): UseQueryResult<ProductRead> {
 }
 
 /** Saves the fields that differ from `product`, or creates a product if that is undefined. */
-export function useProductSave(product: ProductRead | undefined): UseMutationResult<ProductRead, RequestFailure, ProductCreate> {
+export function useProductSave(
+  product: ProductRead | undefined,
+): UseMutationResult<ProductRead, RequestFailure, ProductCreate> {
   const { storeId } = useMembership();
   const [requestId] = useState(randomUUID);
   return useMutation({
@@ -35,7 +42,9 @@ export function useProductSave(product: ProductRead | undefined): UseMutationRes
       // A retried creation returns the first attempt's product, without the edits made since.
       const savedProduct = product ?? (await createProduct(storeId, { ...fields, requestId }));
       const changes = selectChangedFields(savedProduct, fields);
-      return Object.keys(changes).length > 0 ? updateProduct(savedProduct.id, changes) : savedProduct;
+      return Object.keys(changes).length > 0
+        ? updateProduct(savedProduct.id, changes)
+        : savedProduct;
     },
     onSuccess(savedProduct) {
       cacheProduct(savedProduct);
@@ -44,7 +53,10 @@ export function useProductSave(product: ProductRead | undefined): UseMutationRes
   });
 }
 
-export function useProductDeletion({ id, storeId }: ProductRead): UseMutationResult<void, RequestFailure, void> {
+export function useProductDeletion({
+  id,
+  storeId,
+}: ProductRead): UseMutationResult<void, RequestFailure, void> {
   return useMutation({
     mutationFn: () => deleteProduct(id),
     onSuccess() {

@@ -40,10 +40,14 @@ export function useProductImages(savedUrls: string[]): ProductImages {
 
   async function startUpload(uri: string): Promise<void> {
     const setUploadState = (state: Omit<ProductImage, 'uri'>): void =>
-      editImages((current) => current.map((image) => (image.uri === uri ? { ...image, ...state } : image)));
+      editImages((current) =>
+        current.map((image) => (image.uri === uri ? { ...image, ...state } : image)),
+      );
     setUploadState({ progress: 0, error: undefined });
     try {
-      const url = await uploadImageFile(uri, { purpose: 'product', storeId }, (progress) => setUploadState({ progress }));
+      const url = await uploadImageFile(uri, { purpose: 'product', storeId }, (progress) =>
+        setUploadState({ progress }),
+      );
       setUploadState({ url });
     } catch (error) {
       setUploadState({ error });

@@ -5,7 +5,12 @@ import {
   type ProductCounts,
   type ProductRead,
 } from '@jaras/api-client';
-import { type QueryMeta, useInfiniteQuery, type UseInfiniteQueryResult, useQuery } from '@tanstack/react-query';
+import {
+  type QueryMeta,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+} from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
 
 import { useMembership } from '@/context/AccountContext';
@@ -29,7 +34,10 @@ interface ProductListResult {
   products: ProductRead[] | undefined;
 }
 
-function useProductsQuery(criteria: ProductCriteria, options: { gcTime: number; meta?: QueryMeta; enabled?: boolean }): ProductsQuery {
+function useProductsQuery(
+  criteria: ProductCriteria,
+  options: { gcTime: number; meta?: QueryMeta; enabled?: boolean },
+): ProductsQuery {
   const { storeId } = useMembership();
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,

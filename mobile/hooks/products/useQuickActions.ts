@@ -34,12 +34,18 @@ interface AvailabilityControls {
 }
 
 /** One product's actions are sent one at a time, in the order of the taps. */
-function createQueueOptions(kind: keyof QuickActions, productId: string): { mutationKey: string[]; scope: { id: string } } {
+function createQueueOptions(
+  kind: keyof QuickActions,
+  productId: string,
+): { mutationKey: string[]; scope: { id: string } } {
   return { mutationKey: getQuickActionKey(kind, productId), scope: { id: productId } };
 }
 
 /** The product's most recent action of `kind` that the server has not answered yet. */
-function usePendingAction<Kind extends keyof QuickActions>(kind: Kind, productId: string): QuickActions[Kind] | undefined {
+function usePendingAction<Kind extends keyof QuickActions>(
+  kind: Kind,
+  productId: string,
+): QuickActions[Kind] | undefined {
   // A change of `filters` is not applied until the next mutation, and recycled rows change product.
   const actions = useMutationState({
     filters: { mutationKey: getQuickActionKey(kind), status: 'pending' },
@@ -79,7 +85,8 @@ export function useStockControls(product: ProductRead): StockControls {
 export function useAvailabilityControls(product: ProductRead): AvailabilityControls {
   const { mutate } = useMutation({
     ...createQueueOptions('availability', product.id),
-    mutationFn: (action: QuickActions['availability']) => updateProductAvailability(action.product.id, action.body),
+    mutationFn: (action: QuickActions['availability']) =>
+      updateProductAvailability(action.product.id, action.body),
     onSuccess: cacheProduct,
   });
   const { available, unavailableUntil } = product;

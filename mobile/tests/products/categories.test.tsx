@@ -4,13 +4,22 @@ import { getAutoScrollSpeed } from '@/utils/products/categoryOrder';
 
 import { STORE_ID } from '../support/account';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
-import { buildCategory, buildProduct, CATEGORIES_URL, fillField, mockCatalog, } from '../support/products';
+import {
+  buildCategory,
+  buildProduct,
+  CATEGORIES_URL,
+  fillField,
+  mockCatalog,
+} from '../support/products';
 import { pressControl, renderApp } from '../support/renderApp';
 
 const ORDER_URL = `/stores/${STORE_ID}/category-order`;
 
 async function openCategories() {
-  mockCatalog([buildProduct({ categoryId: 'Sides' })], ['Wraps', 'Sides', 'Drinks'].map(buildCategory));
+  mockCatalog(
+    [buildProduct({ categoryId: 'Sides' })],
+    ['Wraps', 'Sides', 'Drinks'].map(buildCategory),
+  );
   await renderApp('/products');
   await pressControl('Categories');
 }
@@ -41,7 +50,9 @@ test('a duplicate name is refused beside the field, which keeps its text', async
 });
 
 test('a category can be renamed', async () => {
-  api.onPatch('/categories/Sides', { name: 'Mezze' }).reply(200, { ...buildCategory('Sides'), name: 'Mezze' });
+  api
+    .onPatch('/categories/Sides', { name: 'Mezze' })
+    .reply(200, { ...buildCategory('Sides'), name: 'Mezze' });
   await openCategories();
 
   await pressControl(/Sides/);
@@ -59,7 +70,9 @@ test('a category moves without dragging, before the server answers', async () =>
   await pressControl(/Drinks/);
   await pressControl('Move up');
 
-  expect(getRequestBodies('put', ORDER_URL)).toEqual([{ categoryIds: ['Wraps', 'Drinks', 'Sides'] }]);
+  expect(getRequestBodies('put', ORDER_URL)).toEqual([
+    { categoryIds: ['Wraps', 'Drinks', 'Sides'] },
+  ]);
   expect(screen.getByText('Position 2 of 3')).toBeOnTheScreen();
 });
 
@@ -91,6 +104,9 @@ test.each([
   [10, 500, -1],
   [250, 250, 0],
   [500, 10, 1],
-])('a row %d from the top and %d from the bottom scrolls in direction %d', (topDistance, bottomDistance, expected) => {
-  expect(Math.sign(getAutoScrollSpeed(topDistance, bottomDistance))).toBe(expected);
-});
+])(
+  'a row %d from the top and %d from the bottom scrolls in direction %d',
+  (topDistance, bottomDistance, expected) => {
+    expect(Math.sign(getAutoScrollSpeed(topDistance, bottomDistance))).toBe(expected);
+  },
+);

@@ -20,7 +20,9 @@ const DESCRIPTION_LABEL = 'Description (optional)';
 async function openEditor(product = buildProduct()) {
   mockCatalog([product]);
   api.onPatch(PRODUCT_URL).reply(({ data }) => [200, { ...product, ...JSON.parse(data) }]);
-  api.onPost(PRODUCTS_URL).reply(({ data }) => [200, buildProduct({ id: 'new', ...JSON.parse(data) })]);
+  api
+    .onPost(PRODUCTS_URL)
+    .reply(({ data }) => [200, buildProduct({ id: 'new', ...JSON.parse(data) })]);
   const app = await renderApp('/products');
   await pressControl(/^Hummus/);
   return app;
@@ -41,7 +43,9 @@ test('a new product needs only a name and a price', async () => {
 
   await pressControl('Save');
 
-  expect(getRequestBodies('post', PRODUCTS_URL)).toMatchObject([{ name: 'Hummus', price: '50.00' }]);
+  expect(getRequestBodies('post', PRODUCTS_URL)).toMatchObject([
+    { name: 'Hummus', price: '50.00' },
+  ]);
   expect(app.getPathname()).toBe('/products');
   expect(screen.getByText('Hummus')).toBeOnTheScreen();
 });
@@ -149,7 +153,9 @@ test('a duplicate copies the price and images, but not the stock', async () => {
   await pressControl('Duplicate product');
   await pressControl('Save');
 
-  expect(getRequestBodies('post', PRODUCTS_URL)).toMatchObject([{ name: 'Hummus (copy)', price: '50.00', imageUrls, stockQty: 0 }]);
+  expect(getRequestBodies('post', PRODUCTS_URL)).toMatchObject([
+    { name: 'Hummus (copy)', price: '50.00', imageUrls, stockQty: 0 },
+  ]);
   expect(app.getPathname()).toBe('/products');
 });
 
@@ -172,7 +178,9 @@ test('edits to a product deleted elsewhere are saved as a new product', async ()
   expect(screen.getByText(/deleted on another phone/)).toBeOnTheScreen();
   await pressControl('Save');
 
-  expect(getRequestBodies('post', PRODUCTS_URL)).toMatchObject([{ name: 'Hummus', price: '60.00' }]);
+  expect(getRequestBodies('post', PRODUCTS_URL)).toMatchObject([
+    { name: 'Hummus', price: '60.00' },
+  ]);
 });
 
 test('offline, a product opens from the list and cannot be saved', async () => {

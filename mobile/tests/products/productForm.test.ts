@@ -1,7 +1,16 @@
-import { BLANK_FORM_VALUES, productFormSchema, type ProductFormValues } from '@/utils/products/productForm';
+import {
+  BLANK_FORM_VALUES,
+  productFormSchema,
+  type ProductFormValues,
+} from '@/utils/products/productForm';
 
 function parseForm(overrides: Partial<ProductFormValues>) {
-  return productFormSchema.safeParse({ ...BLANK_FORM_VALUES, name: 'Tea', price: '50', ...overrides });
+  return productFormSchema.safeParse({
+    ...BLANK_FORM_VALUES,
+    name: 'Tea',
+    price: '50',
+    ...overrides,
+  });
 }
 
 test('Arabic and Persian digits are accepted', () => {
@@ -25,7 +34,15 @@ test.each<[string, Partial<ProductFormValues>]>([
   ['discountValue', { discountType: 'percent', discountValue: '' }],
   ['discountValue', { discountType: 'percent', discountValue: '90.01' }],
   ['discountValue', { discountType: 'fixed', discountValue: '50' }],
-  ['discountEnd', { discountType: 'fixed', discountValue: '5', discountStart: '2027-02-02', discountEnd: '2027-02-01' }],
+  [
+    'discountEnd',
+    {
+      discountType: 'fixed',
+      discountValue: '5',
+      discountStart: '2027-02-02',
+      discountEnd: '2027-02-01',
+    },
+  ],
   ['stockQty', { trackStock: true, stockQty: '-1' }],
 ])('%s is refused in %j', (fieldName, overrides) => {
   expect(parseForm(overrides).error?.issues.map(({ path }) => path)).toEqual([[fieldName]]);

@@ -14,7 +14,14 @@ import {
   receiveProductChange,
   receiveProductDeletion,
 } from '../support/products';
-import { advanceTime, pressControl, receiveFrame, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  receiveFrame,
+  renderApp,
+  setNetworkState,
+  settleRequests,
+} from '../support/renderApp';
 
 const CATEGORIES_FRAME = { type: 'categories.updated', data: { storeId: STORE_ID } } as const;
 const smallCatalog = [
@@ -29,7 +36,11 @@ async function renderSmallCatalog() {
 }
 
 async function renderLargeCatalog() {
-  mockCatalog(Array.from({ length: 5000 }, (_, index) => buildProduct({ id: `product-${index}`, name: `Item ${1000 + index}` })));
+  mockCatalog(
+    Array.from({ length: 5000 }, (_, index) =>
+      buildProduct({ id: `product-${index}`, name: `Item ${1000 + index}` }),
+    ),
+  );
   await renderApp('/products');
   await settleRequests();
   await settleRequests();
@@ -48,14 +59,21 @@ async function searchProducts(text: string) {
 }
 
 function getProductNames() {
-  return screen.queryAllByRole('switch').map(({ props }) => props.accessibilityLabel.replace('Available: ', ''));
+  return screen
+    .queryAllByRole('switch')
+    .map(({ props }) => props.accessibilityLabel.replace('Available: ', ''));
 }
 
 test('products are grouped under their categories', async () => {
   await renderSmallCatalog();
 
   const texts = screen.getAllByText(/^(Wraps|Falafel|Uncategorised|Hummus)$/);
-  expect(texts.map(({ props }) => props.children)).toEqual(['Wraps', 'Falafel', 'Uncategorised', 'Hummus']);
+  expect(texts.map(({ props }) => props.children)).toEqual([
+    'Wraps',
+    'Falafel',
+    'Uncategorised',
+    'Hummus',
+  ]);
 });
 
 test('a discounted product shows both prices', async () => {
@@ -176,7 +194,9 @@ test('an older version of a product does not replace a newer one', async () => {
 test('a slow list response does not revert a change that arrived meanwhile', async () => {
   await renderSmallCatalog();
   const response = [200, buildPage(smallCatalog)];
-  api.onGet(PRODUCTS_URL).reply(() => new Promise((resolve) => setTimeout(resolve, 1000, response)));
+  api
+    .onGet(PRODUCTS_URL)
+    .reply(() => new Promise((resolve) => setTimeout(resolve, 1000, response)));
   await receiveFrame(CATEGORIES_FRAME);
 
   await receiveProductChange(buildProduct({ name: 'Mutabbal', updatedAt: '2027-01-11T09:00:00Z' }));

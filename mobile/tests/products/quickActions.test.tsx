@@ -64,7 +64,9 @@ test.each([
   [/Back tomorrow at 8:00.AM/, true],
   [/Until I switch it back on/, false],
 ])('the option %s switches a product off with restOfToday=%s', async (optionName, restOfToday) => {
-  api.onGet(`/stores/${STORE_ID}/availability`).reply(200, buildAvailability({ restOfTodayEndsAt: NEXT_OPENING }));
+  api
+    .onGet(`/stores/${STORE_ID}/availability`)
+    .reply(200, buildAvailability({ restOfTodayEndsAt: NEXT_OPENING }));
   api.onPut(AVAILABILITY_URL).reply(200, buildProduct({ available: false }));
   await renderProduct();
 

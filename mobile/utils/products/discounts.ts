@@ -28,11 +28,17 @@ function calculateDiscountedPrice({ price, discountType, discountValue }: Discou
     percent: new BigNumber(price).times(discountValue).shiftedBy(-2),
     fixed: discountValue,
   };
-  return new BigNumber(price).minus(reductionByType[discountType]).toFixed(2, BigNumber.ROUND_HALF_UP);
+  return new BigNumber(price)
+    .minus(reductionByType[discountType])
+    .toFixed(2, BigNumber.ROUND_HALF_UP);
 }
 
 /** Returns the translated reason why the server would refuse the discount, if it would. */
-export function getDiscountError({ price, discountType, discountValue }: Discount): string | undefined {
+export function getDiscountError({
+  price,
+  discountType,
+  discountValue,
+}: Discount): string | undefined {
   const value = new BigNumber(discountValue);
   if (discountType === 'percent' && value.gt(MAX_DISCOUNT_PERCENT)) {
     return t('errors.discount_percent_too_high');
@@ -44,7 +50,9 @@ export function getDiscountError({ price, discountType, discountValue }: Discoun
 }
 
 /** Returns the prices for amounts as typed, or undefined unless they make a valid discount. */
-export function previewPrices(typed: Discount): { price: string; discountedPrice: string } | undefined {
+export function previewPrices(
+  typed: Discount,
+): { price: string; discountedPrice: string } | undefined {
   const price = parseAmount(typed.price);
   const value = parseAmount(typed.discountValue);
   if ('problem' in price || 'problem' in value || new BigNumber(value.amount).isZero()) {
@@ -56,14 +64,21 @@ export function previewPrices(typed: Discount): { price: string; discountedPrice
     : { price: price.amount, discountedPrice: calculateDiscountedPrice(discount) };
 }
 
-export function getPeriodState({ discountStart, discountEnd }: DiscountPeriod, today: string): PeriodState {
+export function getPeriodState(
+  { discountStart, discountEnd }: DiscountPeriod,
+  today: string,
+): PeriodState {
   if (discountStart && today < discountStart) return 'scheduled';
   if (discountEnd && today > discountEnd) return 'over';
   return 'running';
 }
 
 /** `Starts 3 Feb`, `Until the end of 9 Feb`, `Ended 9 Feb` or `Until you remove it`. */
-export function describePeriod(period: DiscountPeriod, state: PeriodState, timeZone: string): string {
+export function describePeriod(
+  period: DiscountPeriod,
+  state: PeriodState,
+  timeZone: string,
+): string {
   const date = state === 'scheduled' ? period.discountStart : period.discountEnd;
   return date
     ? t(`products.discount.period.${state}`, { date: formatShortDate(date, timeZone) })

@@ -103,7 +103,8 @@ export function createDuplicateValues(original: ProductRead): ProductFormValues 
 export function selectChangedFields(product: ProductRead, fields: ProductUpdate): ProductUpdate {
   return Object.fromEntries(
     Object.entries(fields).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(product[name as keyof ProductUpdate]),
+      ([name, value]) =>
+        JSON.stringify(value) !== JSON.stringify(product[name as keyof ProductUpdate]),
     ),
   );
 }

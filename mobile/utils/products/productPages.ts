@@ -13,7 +13,11 @@ function getCategoryIndex({ categoryId }: ProductRead, categories: CategoryRead[
 }
 
 /** The server's order: by category, then by search key, then by id. */
-function isSortedBefore(first: ProductRead, second: ProductRead, categories: CategoryRead[]): boolean {
+function isSortedBefore(
+  first: ProductRead,
+  second: ProductRead,
+  categories: CategoryRead[],
+): boolean {
   if (first.categoryId !== second.categoryId) {
     return getCategoryIndex(first, categories) < getCategoryIndex(second, categories);
   }
@@ -31,7 +35,11 @@ export function removeProduct(pages: ProductPage[], productId: string): ProductP
 }
 
 /** Puts `product` at its sorted index, or omits it if that is in a page that is not loaded. */
-export function upsertProduct(pages: ProductPage[], product: ProductRead, categories: CategoryRead[]): ProductPage[] {
+export function upsertProduct(
+  pages: ProductPage[],
+  product: ProductRead,
+  categories: CategoryRead[],
+): ProductPage[] {
   const previous = findProduct(pages, product.id);
   if (previous?.name === product.name && previous.categoryId === product.categoryId) {
     return pages.map((page) => ({
@@ -41,7 +49,9 @@ export function upsertProduct(pages: ProductPage[], product: ProductRead, catego
   }
   const isSuccessor = (item: ProductRead): boolean => isSortedBefore(product, item, categories);
   const result = removeProduct(pages, product.id);
-  const page = result.find(({ items, nextCursor }) => !nextCursor || items.slice(-1).some(isSuccessor));
+  const page = result.find(
+    ({ items, nextCursor }) => !nextCursor || items.slice(-1).some(isSuccessor),
+  );
   if (page) {
     const index = page.items.findIndex(isSuccessor);
     page.items.splice(index === -1 ? page.items.length : index, 0, product);
@@ -51,5 +61,8 @@ export function upsertProduct(pages: ProductPage[], product: ProductRead, catego
 
 /** Whether `product` is an older version than `cachedProduct`. Responses can arrive out of order. */
 export function isOutdated(product: ProductRead, cachedProduct: ProductRead | undefined): boolean {
-  return cachedProduct !== undefined && Date.parse(product.updatedAt) < Date.parse(cachedProduct.updatedAt);
+  return (
+    cachedProduct !== undefined &&
+    Date.parse(product.updatedAt) < Date.parse(cachedProduct.updatedAt)
+  );
 }

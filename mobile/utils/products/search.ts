@@ -29,7 +29,10 @@ export function createSearchKey(text: string): string {
 }
 
 /** The predicate accepts a product that passes `filter` and has each `search` word in its name. */
-export function createProductPredicate({ search = '', filter }: ProductCriteria): (product: ProductRead) => boolean {
+export function createProductPredicate({
+  search = '',
+  filter,
+}: ProductCriteria): (product: ProductRead) => boolean {
   const words = createSearchKey(search).split(' ');
   return (product) => {
     if (filter && !FILTER_PREDICATES[filter](product)) {
