@@ -24,7 +24,7 @@ function MinutesRow({ hint, ...stepperProps }: MinutesRowProps): ReactNode {
         {value}
       </AppText>
       <AppText variant="caption" color={colors.textMuted}>
-        {t('preparation.minuteUnit', { count: value })}
+        {t('orders.time.minuteUnit', { count: value })}
       </AppText>
     </Stepper>
   );

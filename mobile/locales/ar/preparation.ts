@@ -2,12 +2,6 @@ import type { Arabic } from '../types';
 
 export const preparation: Arabic<'preparation'> = {
   title: 'وقت التحضير',
-  minuteUnit_zero: 'دقيقة',
-  minuteUnit_one: 'دقيقة',
-  minuteUnit_two: 'دقيقة',
-  minuteUnit_few: 'دقائق',
-  minuteUnit_many: 'دقيقة',
-  minuteUnit_other: 'دقيقة',
   usual: { label: 'الوقت المعتاد', hint: 'يقترحه جرس إلى أن يتعلّم من طلباتك' },
   busyExtra: { label: 'زيادة عند الانشغال', hint: 'تُضاف إلى الوقت المقترح' },
   autoReject: {

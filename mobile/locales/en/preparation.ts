@@ -1,7 +1,5 @@
 export const preparation = {
   title: 'Preparation time',
-  minuteUnit_one: 'min',
-  minuteUnit_other: 'min',
   usual: { label: 'Usual time', hint: 'Suggested until Jaras learns from your orders' },
   busyExtra: { label: 'Extra while busy', hint: 'Added to suggestions' },
   autoReject: {
