@@ -53,6 +53,7 @@ test('finance of a new store', async ({ openApp, context, page, t }) => {
   await recordLedgerEntry(owner, 'adjustment', '987654.32');
   await recordLedgerEntry(owner, 'payout', '-123456.78');
   await expect(page.getByTestId('balance')).toContainText('1,851,851.86');
+  // Removes the payout's snackbar from the capture.
   await page.reload();
   await expect(page.getByText('+987,654.32')).toHaveCount(2);
   await context.setOffline(true);

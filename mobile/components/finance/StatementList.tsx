@@ -16,7 +16,7 @@ import {
 } from '@/hooks/finance/useFinanceQueries';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { t } from '@/services/i18n';
-import { CLOSING_BALANCE_TERMS } from '@/utils/finance/totals';
+import { CLOSING_BALANCE_TERMS, isEmptyStatement } from '@/utils/finance/totals';
 import { formatAmount, formatMoney } from '@/utils/numberFormat';
 
 import { DailySalesChart } from './DailySalesChart';
@@ -78,7 +78,9 @@ export function StatementList({ header, ...selectorProps }: StatementListProps):
           {header}
           <Card style={styles.card}>
             <MonthSelector {...selectorProps} />
-            {statement && <StatementFigures statement={statement} />}
+            {statement && !isEmptyStatement(statement) && (
+              <StatementFigures statement={statement} />
+            )}
           </Card>
         </>
       }

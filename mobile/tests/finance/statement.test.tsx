@@ -8,10 +8,12 @@ import {
   BALANCE_URL,
   buildBalance,
   buildLedgerEntry,
+  buildStatement,
   LEDGER_URL,
   listRequestParams,
   mockFinanceRoutes,
   STATEMENT_URL,
+  ZERO_TOTALS,
 } from '../support/finance';
 import { pressControl, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
 
@@ -41,6 +43,19 @@ test('a store without entries has one empty month', async () => {
   expect(screen.getByText('No activity this month')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+});
+
+test.each([
+  ['0.00', 0],
+  ['40.00', 1],
+])('a month without entries and a balance of %s has %i closing rows', async (balance, rowCount) => {
+  const balances = { openingBalance: balance, closingBalance: balance };
+  api
+    .onGet(STATEMENT_URL)
+    .reply(200, { ...buildStatement(), ...ZERO_TOTALS, ...balances, days: [] });
+  await renderApp('/finance');
+
+  expect(screen.queryAllByText('Closing balance')).toHaveLength(rowCount);
 });
 
 test('the previous month loads its own statement and entries', async () => {

@@ -15,6 +15,14 @@ export const STATEMENT_URL = `/stores/${STORE_ID}/statement`;
 export const LEDGER_URL = `/stores/${STORE_ID}/ledger`;
 export const INVOICES_URL = `/stores/${STORE_ID}/invoices`;
 
+export const ZERO_TOTALS = {
+  orderCount: 0,
+  sales: '0.00',
+  commission: '0.00',
+  payouts: '0.00',
+  adjustments: '0.00',
+};
+
 export function buildBalance(overrides: Partial<Balance> = {}): Balance {
   return {
     balance: '8412.60',
@@ -27,8 +35,7 @@ export function buildBalance(overrides: Partial<Balance> = {}): Balance {
 }
 
 function buildDay(date: string, overrides: Partial<StatementDay> = {}): StatementDay {
-  const amounts = { sales: '0.00', commission: '0.00', payouts: '0.00', adjustments: '0.00' };
-  return { date, orderCount: 0, ...amounts, ...overrides };
+  return { date, ...ZERO_TOTALS, ...overrides };
 }
 
 /** Sales on day 1, no entries on day 2, and a payout and an adjustment on day 3. */

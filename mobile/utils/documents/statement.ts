@@ -1,5 +1,4 @@
 import type { AccountMembership, Statement, StatementDay } from '@jaras/api-client';
-import BigNumber from 'bignumber.js';
 
 import type { HtmlDocument } from '@/adapters/files';
 import { colors } from '@/constants/theme';
@@ -7,7 +6,7 @@ import { t } from '@/services/i18n';
 import { joinParts } from '@/utils/bidi';
 import { formatCalendarDate } from '@/utils/dateFormat';
 import { formatMonth } from '@/utils/finance/months';
-import { CLOSING_BALANCE_TERMS, ENTRY_TOTAL_FIELDS } from '@/utils/finance/totals';
+import { CLOSING_BALANCE_TERMS, ENTRY_TOTAL_FIELDS, hasEntryTotals } from '@/utils/finance/totals';
 import { formatAmount, formatMoney, getCurrencySymbol } from '@/utils/numberFormat';
 import type { Instant } from '@/utils/storeTime';
 
@@ -34,10 +33,6 @@ const STYLESHEET = `
   footer { margin-top: 12px; color: ${colors.textMuted}; }
 `;
 
-function hasEntries(day: StatementDay): boolean {
-  return ENTRY_TOTAL_FIELDS.some((field) => !new BigNumber(day[field]).isZero());
-}
-
 function renderTotalsRow(label: string, totals: Statement | StatementDay): Markup {
   return html`<tr>
     <th>${label}</th>
@@ -52,7 +47,7 @@ function renderDayTable(statement: Statement): Markup {
     ...ENTRY_TOTAL_FIELDS.map((field) => t(`finance.totals.${field}`)),
   ];
   const dayRows = statement.days
-    .filter(hasEntries)
+    .filter(hasEntryTotals)
     .map((day) => renderTotalsRow(formatCalendarDate(day.date, 'd MMMM'), day));
   return html`<table>
     <thead>
