@@ -13,7 +13,7 @@ from jaras.auth.jobs import AUTH_JOBS
 from jaras.core.context import ServerContext
 from jaras.core.database import Database
 from jaras.core.logs import configure_logging
-from jaras.core.scheduler import create_scheduler
+from jaras.core.scheduler import run_scheduler
 from jaras.core.senders import MailSender, PushSender
 from jaras.core.settings import Settings, load_settings
 from jaras.core.smtp import SmtpMailSender
@@ -52,7 +52,9 @@ def create_app(
     app.state.exit_stack = AsyncExitStack()
     app.state.context = ServerContext(
         settings=settings,
-        database=Database(settings.database_url, settings.database_pool_size),
+        database=Database(
+            settings.database_url, settings.database_pool_size, settings.database_timeout_seconds
+        ),
         push_sender=push_sender or create_push_sender(settings, app.state.exit_stack),
         mail_sender=mail_sender or create_mail_sender(settings),
     )
@@ -86,9 +88,11 @@ def create_mail_sender(settings: Settings) -> MailSender | None:
 @asynccontextmanager
 async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     context: ServerContext = app.state.context
-    scheduler = create_scheduler(context, JOBS if context.settings.scheduler_enabled else [])
-    async with app.state.exit_stack, run_listener(context, app.state.hub):
-        scheduler.start()
+    jobs = JOBS if context.settings.scheduler_enabled else []
+    async with (
+        app.state.exit_stack,
+        run_listener(context, app.state.hub),
+        run_scheduler(context, jobs),
+    ):
         yield
-        scheduler.shutdown()
     await context.database.engine.dispose()

@@ -16,8 +16,12 @@ POOL_TIMEOUT_SECONDS = 10
 
 
 class Database:
-    def __init__(self, url: str, pool_size: int) -> None:
+    def __init__(
+        self, url: str, pool_size: int, statement_timeout_seconds: float | None = None
+    ) -> None:
         self._url = url
+        # Enforced by the client: a host that stops answering closes no connection.
+        self._statement_timeout_seconds = statement_timeout_seconds
         self.engine = create_async_engine(
             "postgresql+asyncpg://",
             # asyncpg parses the URL itself, so libpq parameters such as `sslmode` work.
@@ -32,7 +36,11 @@ class Database:
 
     async def open_connection(self) -> asyncpg.Connection:
         try:
-            return await asyncpg.connect(self._url, timeout=CONNECT_TIMEOUT_SECONDS)
+            return await asyncpg.connect(
+                self._url,
+                timeout=CONNECT_TIMEOUT_SECONDS,
+                command_timeout=self._statement_timeout_seconds,
+            )
         except (OSError, asyncpg.PostgresError) as error:
             raise ServiceUnavailableError("The database refused the connection") from error
 
@@ -44,7 +52,7 @@ class Database:
                 yield session
                 await flush_events(session)
                 await session.commit()
-        except (ConnectionError, exc.TimeoutError) as error:
+        except (ConnectionError, TimeoutError, exc.TimeoutError) as error:
             raise ServiceUnavailableError("No database connection is available") from error
         except exc.DBAPIError as error:
             if error.connection_invalidated:

@@ -47,7 +47,3 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(405)
     async def handle_unknown_method(request: Request, _error: HTTPException) -> Response:
         return create_error_response(MethodNotAllowedError(f"{request.method} is not allowed"))
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
-        return create_error_response(RequestError("Internal server error"))

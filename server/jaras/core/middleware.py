@@ -10,7 +10,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from jaras.core.clock import get_current_time
 from jaras.core.error_handlers import create_error_response
-from jaras.core.errors import PayloadTooLargeError
+from jaras.core.errors import PayloadTooLargeError, RequestError
 
 MAX_JSON_BYTES = 256 * 1024
 # The largest image, 10 MB, plus multipart framing.
@@ -20,21 +20,27 @@ logger = structlog.get_logger()
 
 
 class RequestContextMiddleware:
-    """Logs each request under an id, and returns that id and the server's time in headers."""
+    """Logs each request under an id, and returns that id and the server's time in headers.
+
+    It also answers unexpected errors, because Starlette's handler runs outside all middleware.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self._app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http":
+        if scope["type"] == "lifespan":
             await self._app(scope, receive, send)
             return
         request_id = uuid4().hex
         start_time = time.perf_counter()
         structlog.contextvars.bind_contextvars(request_id=request_id)
+        is_response_pending = scope["type"] == "http"
 
         async def send_with_headers(message: Message) -> None:
+            nonlocal is_response_pending
             if message["type"] == "http.response.start":
+                is_response_pending = False
                 headers = MutableHeaders(scope=message)
                 headers["X-Request-Id"] = request_id
                 headers["X-Server-Time"] = get_current_time().isoformat(timespec="milliseconds")
@@ -48,7 +54,14 @@ class RequestContextMiddleware:
                 )
             await send(message)
 
-        await self._app(scope, receive, send_with_headers)
+        try:
+            await self._app(scope, receive, send_with_headers)
+        except Exception:
+            if not is_response_pending:
+                raise
+            logger.exception("request_failed")
+            response = create_error_response(RequestError("Internal server error"))
+            await response(scope, receive, send_with_headers)
 
 
 class BodyLimitMiddleware:

@@ -24,11 +24,13 @@ class Settings(DatabaseSettings):
     media_directory: Path
     commission_percent: Decimal = Field(default=Decimal(10), ge=0, le=100)
     chromium_path: str = "chromium"
+    chromium_sandbox_enabled: bool = True
     smtp_url: SmtpUrl | None = Field(default=None, repr=False)
     mail_from: str = "Jaras <no-reply@localhost>"
     push_gateway_url: HttpUrl | None = None
     push_ios_topic: str = "app.jaras.merchant"
     database_pool_size: int = Field(default=16, ge=2, le=200)
+    database_timeout_seconds: float = Field(default=30, gt=0, le=3600)
     scheduler_enabled: bool = True
 
 

@@ -4,10 +4,9 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-import structlog
-
 from jaras.core.context import ServerContext
 from jaras.core.events import EVENT_ADAPTER, EVENT_CHANNEL
+from jaras.core.logs import FailureLog
 from jaras.realtime.connection import CloseCode
 from jaras.realtime.dispatch import dispatch_event
 from jaras.realtime.hub import Hub
@@ -15,8 +14,6 @@ from jaras.realtime.hub import Hub
 RECONNECT_DELAY_SECONDS = 1
 # An idle connection is probed this often, because a network failure closes nothing.
 PROBE_INTERVAL_SECONDS = 5
-
-logger = structlog.get_logger()
 
 
 @asynccontextmanager
@@ -33,11 +30,12 @@ async def run_listener(context: ServerContext, hub: Hub) -> AsyncIterator[None]:
 
 
 async def _maintain_listener(context: ServerContext, hub: Hub, attempt: asyncio.Event) -> None:
+    failure_log = FailureLog("event_listener")
     while True:
         try:
-            await _forward_events(context, hub, attempt)
+            await _forward_events(context, hub, attempt, failure_log)
         except Exception:
-            logger.exception("event_listener_failed")
+            failure_log.record_failure()
         # NOTIFY is not replayed, so clients must reconnect and refetch what they missed.
         hub.is_listening = False
         hub.close_connections(CloseCode.TRY_AGAIN)
@@ -45,7 +43,9 @@ async def _maintain_listener(context: ServerContext, hub: Hub, attempt: asyncio.
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 
-async def _forward_events(context: ServerContext, hub: Hub, attempt: asyncio.Event) -> None:
+async def _forward_events(
+    context: ServerContext, hub: Hub, attempt: asyncio.Event, failure_log: FailureLog
+) -> None:
     payloads: asyncio.Queue[str | None] = asyncio.Queue()
     connection = await context.database.open_connection()
     try:
@@ -54,6 +54,7 @@ async def _forward_events(context: ServerContext, hub: Hub, attempt: asyncio.Eve
             EVENT_CHANNEL, lambda _connection, _pid, _channel, payload: payloads.put_nowait(payload)
         )
         hub.is_listening = True
+        failure_log.record_success()
         attempt.set()
         while True:
             try:
