@@ -23,7 +23,7 @@ _FLAGS = [
 ]
 
 
-async def convert_html_to_pdf(html: str, chromium_path: str) -> bytes:
+async def convert_html_to_pdf(html: str, chromium_path: str, sandbox_enabled: bool) -> bytes:
     # Chromium's child processes can still be writing to the profile after it exits.
     with TemporaryDirectory(prefix="jaras-pdf-", ignore_cleanup_errors=True) as directory:
         html_path, pdf_path = Path(directory, "page.html"), Path(directory, "page.pdf")
@@ -32,7 +32,7 @@ async def convert_html_to_pdf(html: str, chromium_path: str) -> bytes:
         command = [
             chromium_path,
             *_FLAGS,
-            *_get_sandbox_flags(),
+            *_get_sandbox_flags(sandbox_enabled),
             f"--user-data-dir={Path(directory, 'profile')}",
             f"--print-to-pdf={pdf_path}",
             html_path.as_uri(),
@@ -41,9 +41,10 @@ async def convert_html_to_pdf(html: str, chromium_path: str) -> bytes:
         return await asyncio.to_thread(_read_pdf, pdf_path, log_path, exit_code)
 
 
-def _get_sandbox_flags() -> list[str]:
-    """Disable the sandbox only for root, for whom Chromium otherwise refuses to start."""
-    return ["--no-sandbox"] if hasattr(os, "geteuid") and os.geteuid() == 0 else []
+def _get_sandbox_flags(sandbox_enabled: bool) -> list[str]:
+    """Root overrides `sandbox_enabled`, because Chromium otherwise refuses to start."""
+    is_root = hasattr(os, "geteuid") and os.geteuid() == 0
+    return [] if sandbox_enabled and not is_root else ["--no-sandbox"]
 
 
 async def _run_command(command: list[str], log_path: Path) -> int:
@@ -63,5 +64,5 @@ async def _run_command(command: list[str], log_path: Path) -> int:
 def _read_pdf(pdf_path: Path, log_path: Path, exit_code: int) -> bytes:
     if exit_code != 0 or not pdf_path.exists():
         log = log_path.read_text("utf-8", "replace")[-MAX_REPORTED_LOG_CHARACTERS:]
-        raise RuntimeError(f"Chromium failed to print, with exit_code={exit_code}: {log}")
+        raise ChildProcessError(f"Chromium failed to print, with exit_code={exit_code}: {log}")
     return pdf_path.read_bytes()

@@ -58,8 +58,9 @@ async def _claim_invoice(context: ServerContext, due_by: datetime) -> Invoice | 
 
 
 async def _render_invoice(context: ServerContext, invoice: Invoice) -> None:
-    pdf = await convert_html_to_pdf(render_invoice_html(invoice), context.settings.chromium_path)
-    await asyncio.to_thread(_write_file_atomically, get_pdf_path(context.settings, invoice), pdf)
+    settings, html = context.settings, render_invoice_html(invoice)
+    pdf = await convert_html_to_pdf(html, settings.chromium_path, settings.chromium_sandbox_enabled)
+    await asyncio.to_thread(_write_file_atomically, get_pdf_path(settings, invoice), pdf)
     async with context.database.open_transaction() as session:
         await session.execute(update(Invoice).filter_by(id=invoice.id).values(render_at=None))
 

@@ -11,18 +11,20 @@ from jaras.finance import chromium
 def convert_with_script(tmp_path):
     """Runs a conversion with a shell script in place of Chromium."""
 
-    def run_conversion(script):
+    def run_conversion(script, sandbox_enabled=True):
         script_path = tmp_path / "chromium"
         script_path.write_text(f"#!/bin/sh\n{script}\n")
         script_path.chmod(0o700)
-        return asyncio.run(chromium.convert_html_to_pdf("<p>Invoice</p>", str(script_path)))
+        return asyncio.run(
+            chromium.convert_html_to_pdf("<p>Invoice</p>", str(script_path), sandbox_enabled)
+        )
 
     return run_conversion
 
 
 @pytest.mark.parametrize("exit_code", [0, 3])
 def test_exit_without_pdf_reports_exit_code_and_output(convert_with_script, exit_code):
-    with pytest.raises(RuntimeError, match=f"exit_code={exit_code}: out of memory"):
+    with pytest.raises(ChildProcessError, match=f"exit_code={exit_code}: out of memory"):
         convert_with_script(f"echo 'out of memory' >&2; exit {exit_code}")
 
 
@@ -36,11 +38,16 @@ def test_timeout_kills_process(convert_with_script, monkeypatch):
     assert set(psutil.Process().children()) <= existing_children
 
 
-@pytest.mark.parametrize(("user_id", "expected"), [(0, True), (1000, False)])
-def test_sandbox_is_disabled_only_for_root(convert_with_script, monkeypatch, user_id, expected):
+@pytest.mark.parametrize(
+    ("user_id", "sandbox_enabled", "expected"),
+    [(0, True, True), (1000, True, False), (1000, False, True)],
+)
+def test_sandbox_is_disabled_only_for_root_or_by_setting(
+    convert_with_script, monkeypatch, user_id, sandbox_enabled, expected
+):
     monkeypatch.setattr(os, "geteuid", lambda: user_id)
 
-    with pytest.raises(RuntimeError, match="--headless") as error:
-        convert_with_script('echo "$@"')
+    with pytest.raises(ChildProcessError, match="--headless") as error:
+        convert_with_script('echo "$@"', sandbox_enabled)
 
     assert ("--no-sandbox" in str(error.value)) is expected
