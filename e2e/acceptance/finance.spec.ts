@@ -1,9 +1,9 @@
 import * as api from '@jaras/api-client';
 
 import { createCustomer, createOwner, createStaff, submitOrder } from '../support/actors';
-import { completePickupOrder } from '../support/completion';
 import { downloadFile, loadInvoicedMonth, recordLedgerEntry } from '../support/finance';
 import { expect, test } from '../support/fixtures';
+import { completePickupOrder } from '../support/orders';
 
 test('acceptance 11: staff permissions', async ({ openApp }) => {
   const owner = await createOwner();

@@ -35,3 +35,11 @@ export function acceptOrder(member: Member, orderId: string, prepMinutes = 20) {
     member.request,
   );
 }
+
+/** Moves a new pickup order to `picked_up`. */
+export async function completePickupOrder(member: Member, orderId: string) {
+  const { request } = member;
+  await acceptOrder(member, orderId);
+  await api.transitionOrder(orderId, { fromStatus: 'preparing', toStatus: 'ready' }, request);
+  await api.transitionOrder(orderId, { fromStatus: 'ready', toStatus: 'picked_up' }, request);
+}

@@ -1,12 +1,7 @@
 import * as api from '@jaras/api-client';
 
 import { createCustomer, type Member, submitOrder } from './actors';
-
-const PICKUP_TRANSITIONS: api.OrderTransition[] = [
-  { fromStatus: 'new', toStatus: 'preparing', prepMinutes: 10 },
-  { fromStatus: 'preparing', toStatus: 'ready' },
-  { fromStatus: 'ready', toStatus: 'picked_up' },
-];
+import { completePickupOrder } from './orders';
 
 /** Completes an order for a new customer, who then reviews it. */
 export async function submitReview(
@@ -16,8 +11,6 @@ export async function submitReview(
 ) {
   const customer = await createCustomer(customerName);
   const order = await submitOrder(customer, owner);
-  for (const transition of PICKUP_TRANSITIONS) {
-    await api.transitionOrder(order.id, transition, owner.request);
-  }
+  await completePickupOrder(owner, order.id);
   return api.createCustomerReview(order.id, content, customer.request);
 }

@@ -1,4 +1,4 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 
 export interface Page<Item> {
   items: Item[];
@@ -14,6 +14,19 @@ export const CURSOR_PAGINATION = {
 
 export function flattenPages<Item>(data: InfiniteData<Page<Item>, unknown>): Item[] {
   return data.pages.flatMap((page) => page.items);
+}
+
+/** Call during render: React Query keeps only the fields that a render reads up to date. */
+export function createNextPageLoader({
+  isRefetching,
+  refetch,
+  fetchNextPage,
+}: UseInfiniteQueryResult): () => Promise<UseInfiniteQueryResult> {
+  return async () => {
+    // Fetching a page would cancel a refetch of the loaded ones, so that finishes first.
+    if (isRefetching) await refetch({ cancelRefetch: false });
+    return fetchNextPage({ cancelRefetch: false });
+  };
 }
 
 /** Fetches a whole list. Only for lists whose length the server or the workflow bounds. */

@@ -14,16 +14,17 @@ import { muteAlarm, openAlertTarget, unmuteAlarm, useAlertStore } from '@/stores
 import type { AlarmOrder } from '@/utils/alerts/unansweredOrders';
 import { joinParts } from '@/utils/bidi';
 import { formatOrderNumber } from '@/utils/numberFormat';
+import { formatMinutes, getElapsedMinutes } from '@/utils/orders/timing';
 
 /** How long `order` has waited, and its store unless that is the one on screen. */
 function WaitingTime({ order }: { order: AlarmOrder }): ReactNode {
   const { memberships, activeMembership } = useAccount();
   const membership = memberships.find(({ storeId }) => storeId === order.storeId);
-  const count = useServerTime((now) => Math.floor((now - Date.parse(order.createdAt)) / 60_000));
+  const minutes = useServerTime((now) => getElapsedMinutes(order.createdAt, now));
   const waitingTime =
-    count < 1
+    minutes === 0
       ? t('alerts.banner.justArrived')
-      : t('alerts.banner.waiting', { duration: t('common.time.minutes', { count }) });
+      : t('alerts.banner.waiting', { duration: formatMinutes(minutes) });
   return (
     <AppText variant="meta" numberOfLines={1}>
       {joinParts(waitingTime, membership !== activeMembership && membership?.storeName)}

@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DirectionalText } from '@/components/ui/DirectionalText';
 import { colors, radii, spacing } from '@/constants/theme';
 import { t } from '@/services/i18n';
 import { isQueuedMessage, isStoreMessage } from '@/utils/chat/rows';
 
 import { DeliveryFailure } from './DeliveryFailure';
-import { DirectionalText } from './DirectionalText';
 import { MessagePhoto, type MessagePhotoProps } from './MessagePhoto';
 import { MessageStatus } from './MessageStatus';
 

@@ -14,6 +14,7 @@ import { useIsOffline } from '@/stores/connectivity';
 import { showErrorMessage } from '@/stores/snackbar';
 import type { ChatRow } from '@/utils/chat/rows';
 import { describeError } from '@/utils/errorMessages';
+import { createNextPageLoader } from '@/utils/pagination';
 
 import { DaySeparator } from './DaySeparator';
 import { MessageBubble } from './MessageBubble';
@@ -45,11 +46,10 @@ export function MessageList({ orderId, conversation, listRef }: MessageListProps
   const [viewedPhoto, setViewedPhoto] = useState<ImageSource | null>(null);
   useReadReceipt(orderId, isAtEnd && !viewedPhoto ? unreadMessages.at(-1)?.id : undefined);
 
-  const { hasNextPage, isRefetching } = query;
+  const { hasNextPage } = query;
+  const loadNextPage = createNextPageLoader(query);
   async function loadOlderPage(): Promise<void> {
-    // Fetching a page would cancel a refetch of the newer ones, so that finishes first.
-    if (isRefetching) await query.refetch({ cancelRefetch: false });
-    const { error } = await query.fetchNextPage({ cancelRefetch: false });
+    const { error } = await loadNextPage();
     if (error) showErrorMessage(describeError(error));
   }
 

@@ -3,8 +3,8 @@ import type { ReviewRead } from '@jaras/api-client';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { DirectionalText } from '@/components/chat/DirectionalText';
 import { Button } from '@/components/ui/Button';
+import { DirectionalText } from '@/components/ui/DirectionalText';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';

@@ -2,8 +2,8 @@ import type { ReviewRead } from '@jaras/api-client';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DirectionalText } from '@/components/chat/DirectionalText';
 import { AppText } from '@/components/ui/AppText';
+import { DirectionalText } from '@/components/ui/DirectionalText';
 import { Icon } from '@/components/ui/Icon';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useMembership } from '@/context/AccountContext';

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { createNextPageLoader } from '@/utils/pagination';
 
 import { QueryPlaceholder } from './QueryPlaceholder';
 
@@ -33,18 +34,9 @@ export function QueryList<Item>({
 }: QueryListProps<Item>): ReactNode {
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(() => query.refetch());
-  const pagedQuery = 'hasNextPage' in query && query.hasNextPage ? query : undefined;
-  const isRefetching = pagedQuery?.isRefetching;
-
-  async function loadNextPage(): Promise<void> {
-    // Fetching a page would cancel a refetch of the earlier ones, so that finishes first.
-    if (isRefetching) {
-      await query.refetch({ cancelRefetch: false });
-    }
-    await pagedQuery?.fetchNextPage({ cancelRefetch: false });
-  }
-
-  const nextPagePlaceholder = pagedQuery && (
+  const loadNextPage =
+    'hasNextPage' in query && query.hasNextPage ? createNextPageLoader(query) : undefined;
+  const nextPagePlaceholder = loadNextPage && (
     <QueryPlaceholder
       query={{ error: query.error, isPaused: query.isPaused, refetch: loadNextPage }}
       skeletonCardCount={1}

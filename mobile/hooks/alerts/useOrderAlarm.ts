@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
 import { getAdapters } from '@/adapters';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { useServerFrame } from '@/hooks/useServerFrame';
 import { unmuteAlarm, useAlertStore } from '@/stores/alerts';
 
-import { useIsForeground } from './useIsForeground';
 import { useAreUnansweredOrdersCurrent, useUnansweredOrders } from './useUnansweredOrders';
 
 // The interval of the server's repeat alert, whose frame is lost while the WebSocket is down.

@@ -2,11 +2,10 @@ import { getGetPushStatusQueryKey, useGetPushStatus } from '@jaras/api-client';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { registerForPush } from '@/services/pushRegistration';
 import { queryClient } from '@/services/queryClient';
 import { useIsOffline } from '@/stores/connectivity';
-
-import { useIsForeground } from './useIsForeground';
 
 /** Whether the server can push to this phone. False until the server has said so. */
 export function useHasRemotePush(): boolean {

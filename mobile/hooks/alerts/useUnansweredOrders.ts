@@ -6,7 +6,7 @@ import {
 import { matchQuery, queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { subscribeToOrders } from '@/hooks/orders/orderCache';
+import { fetchAndMergeOrders, subscribeToOrders } from '@/hooks/orders/orderCache';
 import { useServerFrame } from '@/hooks/useServerFrame';
 import { useServerTime } from '@/hooks/useServerTime';
 import { queryClient } from '@/services/queryClient';
@@ -18,18 +18,11 @@ const REFETCH_INTERVAL_MS = 30_000;
 const MAX_DATA_AGE_MS = 3 * REFETCH_INTERVAL_MS;
 const NO_ORDERS: AlarmOrder[] = [];
 
-/** The response can predate a frame that arrives before it, so such frames are applied again. */
-async function fetchUnansweredOrders(signal: AbortSignal): Promise<AlarmOrder[]> {
-  const changedOrders: OrderRead[] = [];
-  const unsubscribe = subscribeToOrders((order) => changedOrders.push(order));
-  try {
-    const orders = await fetchAllPages<AlarmOrder>((page) =>
-      listUnansweredOrders(page, undefined, signal),
-    );
-    return changedOrders.reduce(mergeUnansweredOrder, orders);
-  } finally {
-    unsubscribe();
-  }
+function fetchUnansweredOrders(signal: AbortSignal): Promise<AlarmOrder[]> {
+  return fetchAndMergeOrders(
+    () => fetchAllPages<AlarmOrder>((page) => listUnansweredOrders(page, undefined, signal)),
+    mergeUnansweredOrder,
+  );
 }
 
 // Never persisted: by the next start, another phone has usually answered these orders.

@@ -1,8 +1,8 @@
 import { useMarkMessagesRead } from '@jaras/api-client';
-import { focusManager } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { useIsOffline } from '@/stores/connectivity';
 
 const MAX_RETRY_COUNT = 3;
@@ -10,7 +10,7 @@ const MAX_RETRY_COUNT = 3;
 /** Marks the messages up to `lastMessageId` as read, while the screen is in the foreground. */
 export function useReadReceipt(orderId: string, lastMessageId: string | undefined): void {
   const isScreenFocused = useIsFocused();
-  const isAppFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
   const isOffline = useIsOffline();
   const { mutate } = useMarkMessagesRead({
     mutation: {
@@ -19,7 +19,7 @@ export function useReadReceipt(orderId: string, lastMessageId: string | undefine
     },
   });
 
-  const canSendReceipt = isScreenFocused && isAppFocused && !isOffline;
+  const canSendReceipt = isScreenFocused && isForeground && !isOffline;
   useEffect(() => {
     if (canSendReceipt && lastMessageId) {
       mutate({ orderId, data: { lastMessageId } });

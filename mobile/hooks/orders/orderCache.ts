@@ -40,6 +40,21 @@ export function subscribeToOrders(listener: OrderListener): () => void {
   };
 }
 
+/** The response of `fetchList` can predate orders cached meanwhile, so those are merged into it. */
+export async function fetchAndMergeOrders<Entry>(
+  fetchList: () => Promise<Entry[]>,
+  mergeOrder: (entries: Entry[], order: OrderRead) => Entry[],
+): Promise<Entry[]> {
+  const concurrentUpdates: OrderRead[] = [];
+  const unsubscribe = subscribeToOrders((order) => concurrentUpdates.push(order));
+  try {
+    const entries = await fetchList();
+    return concurrentUpdates.reduce(mergeOrder, entries);
+  } finally {
+    unsubscribe();
+  }
+}
+
 /**
  * Caches the order of a frame or response, unless a later version is cached, and returns the
  * later of the two. The detail of a closed order keeps a late response from reopening it.

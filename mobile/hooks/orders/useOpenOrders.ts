@@ -6,22 +6,13 @@ import { PERSISTED_POLLED_QUERY } from '@/services/queryPersistence';
 import { mergeOpenOrder } from '@/utils/orders/openOrders';
 import { fetchAllPages } from '@/utils/pagination';
 
-import { getOpenOrdersKey, subscribeToOrders } from './orderCache';
+import { fetchAndMergeOrders, getOpenOrdersKey } from './orderCache';
 
-/** The response may predate orders that are cached while it is in flight, so they are merged in. */
-async function fetchOpenOrders(storeId: string, signal: AbortSignal): Promise<OrderRead[]> {
-  const concurrentUpdates: OrderRead[] = [];
-  const unsubscribe = subscribeToOrders((order) => {
-    if (order.storeId === storeId) concurrentUpdates.push(order);
-  });
-  try {
-    const orders = await fetchAllPages((page) =>
-      listOrders(storeId, { ...page, tab: 'open' }, undefined, signal),
-    );
-    return concurrentUpdates.reduce(mergeOpenOrder, orders);
-  } finally {
-    unsubscribe();
-  }
+function fetchOpenOrders(storeId: string, signal: AbortSignal): Promise<OrderRead[]> {
+  return fetchAndMergeOrders(
+    () => fetchAllPages((page) => listOrders(storeId, { ...page, tab: 'open' }, undefined, signal)),
+    (orders, order) => (order.storeId === storeId ? mergeOpenOrder(orders, order) : orders),
+  );
 }
 
 /** The default structural sharing pairs by index, so it would copy every order that has moved. */

@@ -6,6 +6,7 @@ import {
 import { useEffect } from 'react';
 
 import { useServerFrame } from '@/hooks/useServerFrame';
+import { useThrottledStoreCallback } from '@/hooks/useThrottledStoreCallback';
 import { queryClient } from '@/services/queryClient';
 
 import { cacheOrder, getOpenOrdersKey, getOrderPagesKey, subscribeToOrders } from './orderCache';
@@ -25,26 +26,15 @@ function invalidateDerivedQueries(storeId: string): void {
   }
 }
 
-function useThrottledInvalidation(): void {
-  useEffect(() => {
-    const timersByStoreId = new Map<string, ReturnType<typeof setTimeout>>();
-    const unsubscribe = subscribeToOrders(({ storeId }, isChanged) => {
-      if (!isChanged || timersByStoreId.has(storeId)) return;
-      const timer = setTimeout(() => {
-        timersByStoreId.delete(storeId);
-        invalidateDerivedQueries(storeId);
-      }, REFETCH_THROTTLE_MS);
-      timersByStoreId.set(storeId, timer);
-    });
-    return () => {
-      unsubscribe();
-      timersByStoreId.forEach((timer) => clearTimeout(timer));
-    };
-  }, []);
-}
-
 export function useOrderSync(): void {
-  useThrottledInvalidation();
+  const scheduleRefetch = useThrottledStoreCallback(invalidateDerivedQueries, REFETCH_THROTTLE_MS);
+  useEffect(
+    () =>
+      subscribeToOrders(({ storeId }, isChanged) => {
+        if (isChanged) scheduleRefetch(storeId);
+      }),
+    [scheduleRefetch],
+  );
   useServerFrame('order.new', cacheOrder);
   useServerFrame('order.updated', cacheOrder);
   // These two change `unreadMessageCount`, without an order frame.

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { colors, spacing } from '@/constants/theme';
+import { StatTile } from '@/components/ui/StatTile';
+import { spacing } from '@/constants/theme';
 import { useHasPermission, useMembership } from '@/context/AccountContext';
 import { useTodaySummary } from '@/hooks/orders/useOrderStatistics';
 import { t } from '@/services/i18n';
@@ -11,17 +11,6 @@ import { formatMoney, formatPercent } from '@/utils/numberFormat';
 import { formatMinutes } from '@/utils/orders/timing';
 
 const NO_VALUE = '–';
-
-function Figure({ label, value }: { label: string; value: string }): ReactNode {
-  return (
-    <View accessible style={styles.figure}>
-      <AppText weight={700}>{value}</AppText>
-      <AppText variant="tag" weight={400} color={colors.textMuted}>
-        {label}
-      </AppText>
-    </View>
-  );
-}
 
 /** Hidden until the day has an order. */
 export function TodaySummaryCard(): ReactNode {
@@ -35,17 +24,23 @@ export function TodaySummaryCard(): ReactNode {
   const { orderCount, sales, averagePrepMinutes, onTimeShare } = summary;
   return (
     <Card style={styles.card}>
-      <Figure label={t('orders.summary.orders')} value={String(orderCount)} />
+      <StatTile isCompact label={t('orders.summary.orders')} value={String(orderCount)} />
       {canReadSales && sales !== null && (
-        <Figure label={t('orders.summary.sales')} value={formatMoney(sales, storeCurrency)} />
+        <StatTile
+          isCompact
+          label={t('orders.summary.sales')}
+          value={formatMoney(sales, storeCurrency)}
+        />
       )}
-      <Figure
+      <StatTile
+        isCompact
         label={t('orders.summary.averagePrep')}
         value={
           averagePrepMinutes === null ? NO_VALUE : formatMinutes(Math.round(averagePrepMinutes))
         }
       />
-      <Figure
+      <StatTile
+        isCompact
         label={t('orders.summary.onTime')}
         value={onTimeShare === null ? NO_VALUE : formatPercent(onTimeShare)}
       />
@@ -55,5 +50,4 @@ export function TodaySummaryCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingHorizontal: spacing.tight },
-  figure: { flexGrow: 1, alignItems: 'center' },
 });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import type { TextProps } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { detectDirection } from '@/utils/script';
+
+import { AppText } from './AppText';
 
 interface DirectionalTextProps extends TextProps {
   text: string;
