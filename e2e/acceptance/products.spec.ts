@@ -10,17 +10,15 @@ import {
   submitOrder,
 } from '../support/actors';
 import { expect, test } from '../support/fixtures';
-import { addCategories, addProductPhotos, dragCategory, getPicturePath } from '../support/products';
+import { acceptOrder } from '../support/orders';
+import { getPicturePath } from '../support/photos';
+import { addCategories, addProductPhotos, dragCategory } from '../support/products';
 
 async function sellOneUnit(owner: Member, productId: string) {
   const order = await submitOrder(await createCustomer(), owner, {
     items: [{ productId, qty: 1 }],
   });
-  await api.transitionOrder(
-    order.id,
-    { fromStatus: 'new', toStatus: 'preparing', prepMinutes: 20 },
-    owner.request,
-  );
+  await acceptOrder(owner, order.id);
 }
 
 async function saveProduct(page: Page) {

@@ -1,5 +1,4 @@
 import { getStore } from '@jaras/api-client';
-import path from 'node:path';
 
 import {
   createCustomer,
@@ -9,9 +8,8 @@ import {
   submitOrder,
 } from '../support/actors';
 import { expect, test } from '../support/fixtures';
+import { chooseGalleryPhotos, getPicturePath } from '../support/photos';
 import { tapMap } from '../support/zones';
-
-const LOGO_PATH = path.join(__dirname, '../../mobile/assets/images/icon.png');
 
 test('acceptance 1: new store', async ({ openApp, t }) => {
   const page = await openApp(null, '/create-account');
@@ -40,16 +38,14 @@ test('acceptance 1: new store', async ({ openApp, t }) => {
   await expect(page.getByText('Get your store ready')).toBeVisible();
 });
 
-test("the profile saves a logo and the phone's location", async ({ openApp, context }) => {
+test("the profile saves a logo and the phone's location", async ({ openApp, context, t }) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 21.54, longitude: 39.17 });
   const owner = await createOwner();
   const page = await openApp(owner, '/settings/profile');
 
   await page.getByRole('button', { name: 'Add a logo' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from gallery' }).click();
-  await (await fileChooser).setFiles(LOGO_PATH);
+  await chooseGalleryPhotos(page, t, [getPicturePath('kabsa')]);
   await expect(page.getByRole('button', { name: 'Change logo' })).toBeEnabled();
   await page.getByRole('button', { name: 'Move the pin' }).click();
   await page.getByRole('button', { name: 'Use my location' }).click();

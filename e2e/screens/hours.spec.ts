@@ -37,7 +37,7 @@ async function createOwnerWithHours() {
 
 test('store tab', async ({ openApp, t }) => {
   const page = await openApp(await signInDemoOwner(), '/store');
-  await expect(page.getByText(t('hours.storeMenu.fulfilment.both'))).toBeVisible();
+  await expect(page.getByText(t('store.menu.fulfilment.both'))).toBeVisible();
   await captureScreen(page, 'store-tab');
 
   await page.getByRole('tab', { name: t('hours.status.busy') }).click();

@@ -10,7 +10,8 @@ import {
 } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { addCategories, addProductPhotos, dragCategory, getPicturePath } from '../support/products';
+import { getPicturePath } from '../support/photos';
+import { addCategories, addProductPhotos, dragCategory } from '../support/products';
 
 const LONG_NAMES = {
   en: 'Family mixed grill platter with saffron rice, tannour bread and four sauces',

@@ -1,19 +1,13 @@
 import * as api from '@jaras/api-client';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import path from 'node:path';
 
 import type { Member } from './actors';
-
-export function getPicturePath(name: string) {
-  return path.join(__dirname, `../../dev/jaras_dev/seed/pictures/${name}.png`);
-}
+import { chooseGalleryPhotos } from './photos';
 
 export async function addProductPhotos(page: Page, t: TFunction, filePaths: string[]) {
   await page.getByRole('button', { name: t('common.photo.add') }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: t('common.photo.gallery') }).click();
-  await (await fileChooser).setFiles(filePaths);
+  await chooseGalleryPhotos(page, t, filePaths);
 }
 
 export async function addCategories(owner: Member, names: string[]) {

@@ -13,13 +13,13 @@ export default function CreateStoreScreen(): ReactNode {
     <IconButton
       icon="user"
       variant="onDark"
-      label={t('store.create.account')}
+      label={t('account.title')}
       onPress={() => router.push('/account')}
     />
   );
   return (
     <Screen
-      title={t(hasStore ? 'store.create.addTitle' : 'store.create.title')}
+      title={t(hasStore ? 'account.stores.add' : 'store.create.title')}
       leading={hasStore ? undefined : null}
       actions={!hasStore && accountButton}
       offlineMessage={t('store.offline')}

@@ -6,22 +6,20 @@ import { z } from 'zod';
 
 import { FormCodeField } from '@/components/auth/FormCodeField';
 import { Screen } from '@/components/shell/Screen';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { refetchAccount } from '@/hooks/account/useAccountSync';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { refetchAccount } from '@/hooks/account/refetchAccount';
 import { useStoreEntry } from '@/hooks/account/useStoreEntry';
 import { t } from '@/services/i18n';
-import { useIsOffline } from '@/stores/connectivity';
 import { codeSchema } from '@/utils/auth/codes';
 
 const redemptionSchema = z.object({ code: codeSchema });
 
 export default function JoinStoreScreen(): ReactNode {
-  const isOffline = useIsOffline();
   const redemption = useRedeemInvite({
     mutation: { meta: { handlesError: true }, onSuccess: refetchAccount },
   });
@@ -35,10 +33,8 @@ export default function JoinStoreScreen(): ReactNode {
     <Screen title={t('account.stores.join')}>
       <ScrollBody
         footer={
-          <Button
-            size="main"
+          <SubmitButton
             label={t('auth.invite.submit')}
-            isDisabled={isOffline}
             isLoading={redemption.isPending}
             onPress={handleSubmit((data) => redemption.mutate({ data }))}
           />

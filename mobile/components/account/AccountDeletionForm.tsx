@@ -3,15 +3,14 @@ import { useDeleteAccount } from '@jaras/api-client';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/ui/Button';
 import { FormPasswordField } from '@/components/ui/FormTextField';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { refetchAccount } from '@/hooks/account/useAccountSync';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { refetchAccount } from '@/hooks/account/refetchAccount';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { t } from '@/services/i18n';
 import { requestConfirmation } from '@/stores/confirmation';
-import { useIsOffline } from '@/stores/connectivity';
 import { showSuccessMessage } from '@/stores/snackbar';
 import { credentialsSchema } from '@/utils/auth/schemas';
 import { describeError } from '@/utils/errorMessages';
@@ -19,7 +18,6 @@ import { describeError } from '@/utils/errorMessages';
 const deletionSchema = credentialsSchema.pick({ password: true });
 
 export function AccountDeletionForm(): ReactNode {
-  const isOffline = useIsOffline();
   const { signOutUser } = useSignOut();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(deletionSchema),
@@ -53,11 +51,9 @@ export function AccountDeletionForm(): ReactNode {
   return (
     <ScrollBody
       footer={
-        <Button
-          size="main"
+        <SubmitButton
           variant="danger"
           label={t('account.deletion.title')}
-          isDisabled={isOffline}
           isLoading={deletion.isPending}
           onPress={submitForm}
         />

@@ -6,21 +6,29 @@ import { AppText } from '@/components/ui/AppText';
 import { colors, spacing } from '@/constants/theme';
 
 interface ProfileHeroProps {
-  user: { displayName: string; email: string };
+  name: string;
+  subtitle: string;
+  /** Without a logo, the initial of `name` is shown. */
+  logoUrl?: string | null;
   action?: ReactNode;
 }
 
-/** A user's name and e-mail, from edge to edge at the top of a `ScrollBody`. */
-export function ProfileHero({ user, action }: ProfileHeroProps): ReactNode {
+/** A user or a store, from edge to edge at the top of a `ScrollBody`. */
+export function ProfileHero({
+  name,
+  subtitle,
+  logoUrl = null,
+  action,
+}: ProfileHeroProps): ReactNode {
   return (
     <View style={styles.hero}>
-      <StoreLogo name={user.displayName} logoUrl={null} size={60} />
+      <StoreLogo name={name} logoUrl={logoUrl} size={64} />
       <View style={styles.texts}>
-        <AppText variant="headline" color={colors.textOnDark}>
-          {user.displayName}
+        <AppText variant="headline" color={colors.textOnDark} numberOfLines={2}>
+          {name}
         </AppText>
-        <AppText variant="meta" color={colors.textOnDarkMuted}>
-          {user.email}
+        <AppText variant="meta" color={colors.textOnDarkMuted} numberOfLines={2}>
+          {subtitle}
         </AppText>
       </View>
       {action}
@@ -33,6 +41,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.card,
+    // Cancels the padding of `ScrollBody`.
     marginTop: -spacing.gap,
     marginHorizontal: -spacing.gutter,
     padding: spacing.gutter,

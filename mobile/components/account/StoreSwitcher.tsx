@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 
 import { StoreLogo } from '@/components/media/StoreLogo';
 import { Button } from '@/components/ui/Button';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { Notice } from '@/components/ui/Notice';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useAccount } from '@/context/AccountContext';
 import { openStore } from '@/hooks/account/useStoreEntry';
 import { t } from '@/services/i18n';
-
-import { ButtonPair } from './ButtonPair';
 
 export function StoreSwitcher(): ReactNode {
   const { memberships, activeMembership } = useAccount();

@@ -2,12 +2,11 @@ import type { WeekdayHoursRead } from '@jaras/api-client';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { Button } from '@/components/ui/Button';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useWeeklyHoursUpdate } from '@/hooks/hours/useWeeklyHours';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { t } from '@/services/i18n';
-import { useIsOffline } from '@/stores/connectivity';
 import { showSuccessMessage } from '@/stores/snackbar';
 import {
   createDraft,
@@ -29,7 +28,6 @@ interface DayHoursFormProps {
 
 export function DayHoursForm({ week, weekday }: DayHoursFormProps): ReactNode {
   const isWholeWeek = weekday === undefined;
-  const isOffline = useIsOffline();
   const hoursUpdate = useWeeklyHoursUpdate();
   const { control, formState } = useForm<{ draft: DayDraft; selection: number[] }>({
     defaultValues: isWholeWeek
@@ -53,12 +51,11 @@ export function DayHoursForm({ week, weekday }: DayHoursFormProps): ReactNode {
   }
 
   const saveButton = (
-    <Button
-      size="main"
+    <SubmitButton
       label={
         weekdays.length > 1 ? t('hours.day.saveDays', { count: weekdays.length }) : t('common.save')
       }
-      isDisabled={isOffline || weekdays.length === 0 || overlaps.some(Boolean)}
+      isDisabled={weekdays.length === 0 || overlaps.some(Boolean)}
       isLoading={hoursUpdate.isPending}
       onPress={() => hoursUpdate.mutate({ weekdays, intervals }, { onSuccess: handleSaved })}
     />

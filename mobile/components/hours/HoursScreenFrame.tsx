@@ -17,7 +17,7 @@ export function HoursScreenFrame({ title, children }: HoursScreenFrameProps): Re
     <Screen
       title={title}
       subtitle={t('hours.timeZone', { city })}
-      offlineMessage={t('hours.offline')}
+      offlineMessage={t('store.offline')}
     >
       {children}
     </Screen>

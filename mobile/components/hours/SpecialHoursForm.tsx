@@ -11,6 +11,7 @@ import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { colors, spacing } from '@/constants/theme';
 import { useMembership } from '@/context/AccountContext';
 import { useSpecialHoursDeletion, useSpecialHoursSave } from '@/hooks/hours/useSpecialHours';
@@ -71,10 +72,9 @@ export function SpecialHoursForm({ specialHours }: { specialHours?: SpecialHours
   }
 
   const saveButton = (
-    <Button
-      size="main"
+    <SubmitButton
       label={t('common.save')}
-      isDisabled={isOffline || deletion.isPending || overlaps.some(Boolean)}
+      isDisabled={deletion.isPending || overlaps.some(Boolean)}
       isLoading={save.isPending}
       onPress={handleSubmit((details) =>
         save.mutate(details, { onSuccess: () => closeWithMessage(t('hours.saved')) }),

@@ -1,8 +1,9 @@
 import type { CategoryRead } from '@jaras/api-client';
 import { type ReactNode, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCategoryDeletion } from '@/hooks/products/useCategories';
 import { t } from '@/services/i18n';
@@ -57,13 +58,12 @@ export function CategoryActionsSheet({
   }
   return (
     <Sheet title={category.name} subtitle={describePosition(index)} onClose={onClose}>
-      <View style={styles.moveButtons}>
+      <ButtonPair>
         <Button
           variant="outline"
           icon="arrow-up"
           label={t('products.categories.moveUp')}
           isDisabled={isOffline || index === 0}
-          style={styles.moveButton}
           onPress={() => moveToIndex(index - 1)}
         />
         <Button
@@ -71,10 +71,9 @@ export function CategoryActionsSheet({
           icon="arrow-down"
           label={t('products.categories.moveDown')}
           isDisabled={isOffline || index === categoryCount - 1}
-          style={styles.moveButton}
           onPress={() => moveToIndex(index + 1)}
         />
-      </View>
+      </ButtonPair>
       <Button
         variant="outline"
         icon="edit-2"
@@ -93,8 +92,3 @@ export function CategoryActionsSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  moveButtons: { flexDirection: 'row', gap: 10 },
-  moveButton: { flex: 1 },
-});

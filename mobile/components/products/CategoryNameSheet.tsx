@@ -4,13 +4,12 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useCategorySave } from '@/hooks/products/useCategories';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { t } from '@/services/i18n';
-import { useIsOffline } from '@/stores/connectivity';
 import { showSuccessMessage } from '@/stores/snackbar';
 import { describeError } from '@/utils/errorMessages';
 import { createRequiredTextSchema } from '@/utils/fieldSchemas';
@@ -30,7 +29,6 @@ export function CategoryNameSheet({
   onSaved,
   onClose,
 }: CategoryNameSheetProps): ReactNode {
-  const isOffline = useIsOffline();
   const categorySave = useCategorySave(category);
   const {
     control,
@@ -59,10 +57,8 @@ export function CategoryNameSheet({
   }
 
   const footer = (
-    <Button
-      size="main"
+    <SubmitButton
       label={t(category ? 'common.save' : 'common.add')}
-      isDisabled={isOffline}
       isLoading={categorySave.isPending}
       onPress={submitForm}
     />

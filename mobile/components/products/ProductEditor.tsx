@@ -3,15 +3,14 @@ import type { ProductRead } from '@jaras/api-client';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useProductSave } from '@/hooks/products/useProduct';
 import { useProductImages } from '@/hooks/products/useProductImages';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { t } from '@/services/i18n';
 import { requestConfirmation } from '@/stores/confirmation';
-import { useIsOffline } from '@/stores/connectivity';
 import { showSuccessMessage } from '@/stores/snackbar';
 import {
   type ProductFields,
@@ -51,7 +50,6 @@ export function ProductEditor({
   product,
   warning,
 }: ProductEditorProps): ReactNode {
-  const isOffline = useIsOffline();
   const form = useForm({
     resolver: zodResolver(productFormSchema),
     mode: 'onTouched',
@@ -76,10 +74,8 @@ export function ProductEditor({
   const footer = (
     <>
       {warning ? <Notice tone="red" icon="alert-circle" message={warning} /> : null}
-      <Button
-        size="main"
+      <SubmitButton
         label={t(images.isUploading ? 'common.photo.uploading' : 'common.save')}
-        isDisabled={isOffline}
         isLoading={productSave.isPending || images.isUploading}
         onPress={form.handleSubmit(saveProduct)}
       />

@@ -6,6 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { AppText } from '@/components/ui/AppText';
 import { NavigationRow } from '@/components/ui/NavigationRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { colors } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
 import { useStoreEntry } from '@/hooks/account/useStoreEntry';
@@ -18,7 +19,6 @@ import { getCurrencyName, getTimeZoneCity, suggestCurrency } from '@/utils/store
 
 import { RegionFields } from './RegionFields';
 import { StoreDetailsFields } from './StoreDetailsFields';
-import { SubmitButton } from './SubmitButton';
 
 export function CreateStoreForm(): ReactNode {
   const { activeMembership } = useAccount();

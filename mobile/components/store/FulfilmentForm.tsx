@@ -8,6 +8,7 @@ import { Divider } from '@/components/ui/Divider';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconTile } from '@/components/ui/IconTile';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { ToggleRow } from '@/components/ui/Toggle';
 import { useStoreFormSubmission } from '@/hooks/store/useStoreFormSubmission';
 import { t } from '@/services/i18n';
@@ -15,7 +16,6 @@ import { getCurrencySymbol } from '@/utils/numberFormat';
 import { fulfilmentSchema, getFulfilmentValues } from '@/utils/store/fulfilment';
 
 import { FulfilmentWarning } from './FulfilmentWarning';
-import { SubmitButton } from './SubmitButton';
 
 export function FulfilmentForm({ store }: { store: StoreRead }): ReactNode {
   const { control, handleSubmit, formState } = useForm({

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useSetupProgress } from '@/hooks/store/useSetupProgress';
 import { useStoreFormSubmission } from '@/hooks/store/useStoreFormSubmission';
 import { t } from '@/services/i18n';
@@ -12,7 +13,6 @@ import { getStoreDetailsValues, storeDetailsSchema } from '@/utils/store/details
 import { LogoEditor } from './LogoEditor';
 import { RegionFields } from './RegionFields';
 import { StoreDetailsFields } from './StoreDetailsFields';
-import { SubmitButton } from './SubmitButton';
 
 export function ProfileForm({ store }: { store: StoreRead }): ReactNode {
   const form = useForm({

@@ -9,7 +9,7 @@ import { joinParts } from '@/utils/bidi';
 
 export function AccountRow(): ReactNode {
   const permission = useAlertPermission();
-  const alertsText = t(`hours.storeMenu.${permission === 'granted' ? 'alertsOn' : 'alertsOff'}`);
+  const alertsText = t(`store.menu.${permission === 'granted' ? 'alertsOn' : 'alertsOff'}`);
   return (
     <NavigationRow
       icon="user"

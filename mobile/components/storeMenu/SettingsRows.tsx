@@ -12,18 +12,18 @@ import { findFulfilmentWarning } from '@/utils/store/fulfilment';
 
 function describePrepTime({ defaultPrepMinutes }: StoreRead): string {
   const duration = t('common.time.minutes', { count: defaultPrepMinutes });
-  return t('hours.storeMenu.usualPrepTime', { duration });
+  return t('store.menu.usualPrepTime', { duration });
 }
 
 function describeFulfilment(store: StoreRead, zoneCount: number | undefined): string {
   const warning = findFulfilmentWarning(store, zoneCount);
   if (warning) return t(`store.fulfilment.warnings.${warning}`);
-  if (!store.pickupEnabled) return t('hours.storeMenu.fulfilment.delivery');
-  return t(`hours.storeMenu.fulfilment.${store.selfDeliveryEnabled ? 'both' : 'pickup'}`);
+  if (!store.pickupEnabled) return t('store.menu.fulfilment.delivery');
+  return t(`store.menu.fulfilment.${store.selfDeliveryEnabled ? 'both' : 'pickup'}`);
 }
 
 function describeZoneCount(count: number): string {
-  return count === 0 ? t('hours.storeMenu.noZones') : t('zones.count', { count });
+  return count === 0 ? t('store.menu.noZones') : t('zones.count', { count });
 }
 
 /** The rows that need the `settings` permission. */

@@ -3,10 +3,10 @@ import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { Share, View } from 'react-native';
 
-import { ButtonPair } from '@/components/account/ButtonPair';
 import { CodeBoxes } from '@/components/auth/CodeBoxes';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { Card } from '@/components/ui/Card';
 import { colors } from '@/constants/theme';
 import { useMembership } from '@/context/AccountContext';

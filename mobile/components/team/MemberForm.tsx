@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { ProfileHero } from '@/components/account/ProfileHero';
 import { Button } from '@/components/ui/Button';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useMemberRemoval, usePermissionUpdate } from '@/hooks/team/useMembers';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { t } from '@/services/i18n';
@@ -34,16 +35,15 @@ export function MemberForm({ member }: { member: MembershipRead }): ReactNode {
   return (
     <ScrollBody
       footer={
-        <Button
-          size="main"
+        <SubmitButton
           label={t('common.save')}
-          isDisabled={isOffline || !hasChanges}
+          isDisabled={!hasChanges}
           isLoading={update.isPending}
           onPress={() => update.mutate(permissions, { onSuccess: closeScreen })}
         />
       }
     >
-      <ProfileHero user={member} />
+      <ProfileHero name={member.displayName} subtitle={member.email} />
       <PermissionToggles permissions={permissions} onChange={setEditedPermissions} />
       <Button
         variant="dangerOutline"

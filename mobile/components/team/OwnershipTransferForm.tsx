@@ -2,20 +2,18 @@ import type { MembershipRead } from '@jaras/api-client';
 import { type ReactNode, useState } from 'react';
 
 import { StoreLogo } from '@/components/media/StoreLogo';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useMembership } from '@/context/AccountContext';
 import { useOwnershipTransfer } from '@/hooks/team/useMembers';
 import { t } from '@/services/i18n';
 import { requestConfirmation } from '@/stores/confirmation';
-import { useIsOffline } from '@/stores/connectivity';
 
 export function OwnershipTransferForm({ candidates }: { candidates: MembershipRead[] }): ReactNode {
   const { storeName } = useMembership();
-  const isOffline = useIsOffline();
   const [successorId, setSuccessorId] = useState<string>();
   const successor = candidates.find(({ id }) => id === successorId);
   const transfer = useOwnershipTransfer();
@@ -33,10 +31,9 @@ export function OwnershipTransferForm({ candidates }: { candidates: MembershipRe
   return (
     <ScrollBody
       footer={
-        <Button
-          size="main"
+        <SubmitButton
           label={t('team.transfer.label')}
-          isDisabled={isOffline || !successor}
+          isDisabled={!successor}
           isLoading={transfer.isPending}
           onPress={() => successor && confirmTransfer(successor)}
         />

@@ -1,8 +1,7 @@
 import type { Dispatch, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { spacing } from '@/constants/theme';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { t } from '@/services/i18n';
 import type { Drawing, DrawingAction } from '@/utils/zones/drawing';
 
@@ -14,14 +13,13 @@ interface DrawingToolbarProps {
 export function DrawingToolbar({ drawing, dispatch }: DrawingToolbarProps): ReactNode {
   const hasSelection = drawing.selectedIndex !== undefined;
   return (
-    <View style={styles.toolbar}>
+    <ButtonPair>
       <Button
         variant="outline"
         icon="corner-up-left"
         label={t('common.undo')}
         isDisabled={!drawing.previous}
         onPress={() => dispatch({ type: 'undo' })}
-        style={styles.button}
       />
       <Button
         variant={hasSelection ? 'dangerOutline' : 'outline'}
@@ -29,13 +27,7 @@ export function DrawingToolbar({ drawing, dispatch }: DrawingToolbarProps): Reac
         label={t(hasSelection ? 'zones.editor.removeVertex' : 'zones.editor.clear')}
         isDisabled={drawing.vertices.length === 0}
         onPress={() => dispatch({ type: hasSelection ? 'removeSelected' : 'clear' })}
-        style={styles.button}
       />
-    </View>
+    </ButtonPair>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', gap: spacing.tight },
-  button: { flex: 1 },
-});

@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { getAdapters } from '@/adapters';
 import type { Coordinate } from '@/adapters/map';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { colors, spacing } from '@/constants/theme';
 import { t } from '@/services/i18n';
-import { useIsOffline } from '@/stores/connectivity';
 import { createStorePoint } from '@/utils/store/pin';
 import { createZoneShapes, fitViewport, getZoneColor } from '@/utils/zones/mapLayers';
 
@@ -32,7 +31,6 @@ interface OverviewState {
 /** The map of all zones, above their list or the result of checking a point. */
 export function ZoneOverview({ store, zones }: ZoneOverviewProps): ReactNode {
   const { MapCanvas } = getAdapters();
-  const isOffline = useIsOffline();
   const [{ mode, checkedPoint }, setState] = useState<OverviewState>({ mode: 'list' });
   const isChecking = mode === 'check' && zones.length > 0;
   const shapes = createZoneShapes(zones);
@@ -48,11 +46,9 @@ export function ZoneOverview({ store, zones }: ZoneOverviewProps): ReactNode {
   }
 
   const addButton = (
-    <Button
-      size="main"
+    <SubmitButton
       icon="plus"
       label={t('zones.add')}
-      isDisabled={isOffline}
       onPress={() => router.push('/settings/zones/new')}
     />
   );

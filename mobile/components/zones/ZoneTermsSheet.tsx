@@ -2,9 +2,9 @@ import type { StoreRead } from '@jaras/api-client';
 import BigNumber from 'bignumber.js';
 import type { ReactNode } from 'react';
 
-import { SubmitButton } from '@/components/store/SubmitButton';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { t } from '@/services/i18n';
 import { formatMoney, getCurrencySymbol } from '@/utils/numberFormat';
 import type { ZoneTermsForm } from '@/utils/zones/terms';

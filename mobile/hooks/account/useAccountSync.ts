@@ -1,4 +1,4 @@
-import { getGetAccountQueryKey, useUpdateAccount } from '@jaras/api-client';
+import { useUpdateAccount } from '@jaras/api-client';
 import { useEffect, useState } from 'react';
 
 import { useAccount } from '@/context/AccountContext';
@@ -7,11 +7,8 @@ import { getLanguage } from '@/services/i18n';
 import { queryClient } from '@/services/queryClient';
 import { useIsOffline } from '@/stores/connectivity';
 
+import { refetchAccount } from './refetchAccount';
 import { useAccessSync } from './useAccessSync';
-
-export function refetchAccount(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: getGetAccountQueryKey() });
-}
 
 /** Saves the app's language on the server, which writes alerts and e-mails in it. */
 function useLanguageSync(): void {

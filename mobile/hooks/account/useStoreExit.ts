@@ -7,7 +7,7 @@ import { showErrorMessage, showSuccessMessage } from '@/stores/snackbar';
 import { getVoluntaryLossKey } from '@/utils/account/accessLoss';
 import { describeError } from '@/utils/errorMessages';
 
-import { refetchAccount } from './useAccountSync';
+import { refetchAccount } from './refetchAccount';
 import { openStore } from './useStoreEntry';
 
 interface StoreExit {

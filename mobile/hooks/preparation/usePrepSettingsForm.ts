@@ -6,7 +6,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { t } from '@/services/i18n';
 import { requestConfirmation } from '@/stores/confirmation';
 import { showSuccessMessage } from '@/stores/snackbar';
-import { pickChanges } from '@/utils/store/changes';
+import { pickChanges } from '@/utils/changes';
 
 export type PrepSettings = Pick<
   StoreRead,

@@ -20,8 +20,9 @@ import { useMemo } from 'react';
 import { useMembership } from '@/context/AccountContext';
 import { t } from '@/services/i18n';
 import { queryClient } from '@/services/queryClient';
-import { PERSISTED_QUERY } from '@/services/queryPersistence';
+import { PERSISTED_POLLED_QUERY } from '@/services/queryPersistence';
 import { showSuccessMessage } from '@/stores/snackbar';
+import { upsertItem } from '@/utils/changes';
 import { fetchAllPages } from '@/utils/pagination';
 
 import { refetchCatalog } from './catalogCache';
@@ -51,7 +52,7 @@ function sortCategories(categories: CategoryRead[], categoryIds: string[]): Cate
 export function useCategories(): UseQueryResult<CategoryRead[]> {
   const { storeId } = useMembership();
   return useQuery({
-    ...PERSISTED_QUERY,
+    ...PERSISTED_POLLED_QUERY,
     queryKey: getListCategoriesQueryKey(storeId),
     queryFn: ({ signal }) => fetchAllPages((query) => listCategories(storeId, query, { signal })),
   });
@@ -66,12 +67,8 @@ export function useCategorySave(
     mutationFn: (body) =>
       category ? updateCategory(category.id, body) : createCategory(storeId, body),
     meta: { handlesError: true },
-    onSuccess(saved) {
-      updateCachedCategories(storeId, (categories) =>
-        categories.some(({ id }) => id === saved.id)
-          ? categories.map((item) => (item.id === saved.id ? saved : item))
-          : [...categories, saved],
-      );
+    onSuccess(savedCategory) {
+      updateCachedCategories(storeId, (categories) => upsertItem(categories, savedCategory));
     },
   });
 }

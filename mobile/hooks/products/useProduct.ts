@@ -17,7 +17,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { useMembership } from '@/context/AccountContext';
-import { selectChangedFields } from '@/utils/products/productForm';
+import { saveChanges } from '@/utils/changes';
 
 import { cacheProduct, evictProduct, findCachedProduct, refetchCounts } from './catalogCache';
 
@@ -28,6 +28,7 @@ export function useProduct(productId: string): UseQueryResult<ProductRead> {
     ...getGetProductQueryOptions(productId),
     initialData: () => findCachedProduct(storeId, productId),
     staleTime: 0,
+    meta: { isPolled: true },
   });
 }
 
@@ -39,12 +40,8 @@ export function useProductSave(
   const [requestId] = useState(randomUUID);
   return useMutation({
     async mutationFn(fields) {
-      // A retried creation returns the first attempt's product, without the edits made since.
       const savedProduct = product ?? (await createProduct(storeId, { ...fields, requestId }));
-      const changes = selectChangedFields(savedProduct, fields);
-      return Object.keys(changes).length > 0
-        ? updateProduct(savedProduct.id, changes)
-        : savedProduct;
+      return saveChanges(fields, savedProduct, updateProduct);
     },
     onSuccess(savedProduct) {
       cacheProduct(savedProduct);

@@ -11,11 +11,12 @@ import {
   type UseInfiniteQueryResult,
   useQuery,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef } from 'react';
 
 import { useMembership } from '@/context/AccountContext';
 import { useServerTime } from '@/hooks/useServerTime';
-import { PERSISTED_QUERY } from '@/services/queryPersistence';
+import { PERSISTED_POLLED_QUERY, PERSISTED_QUERY } from '@/services/queryPersistence';
 import { useIsOffline } from '@/stores/connectivity';
 import { CURSOR_PAGINATION, flattenPages } from '@/utils/pagination';
 import { createProductPredicate, type ProductCriteria } from '@/utils/products/search';
@@ -50,8 +51,8 @@ function useProductsQuery(
 }
 
 /** The unfiltered list. Its first pages load without scrolling, to be searchable offline. */
-function useAllProducts(): ProductsQuery {
-  const query = useProductsQuery({}, PERSISTED_QUERY);
+function useAllProducts(isPolled: boolean): ProductsQuery {
+  const query = useProductsQuery({}, isPolled ? PERSISTED_POLLED_QUERY : PERSISTED_QUERY);
   const { data, hasNextPage, isSuccess, fetchStatus, fetchNextPage } = query;
   const pageCount = Math.round((data?.length ?? 0) / PAGE_SIZE);
   const canFetchPage = hasNextPage && isSuccess && fetchStatus === 'idle';
@@ -80,9 +81,14 @@ function useMidnightRefetch(): void {
 export function useProductList({ search = '', filter }: ProductCriteria): ProductListResult {
   useMidnightRefetch();
   const isOffline = useIsOffline();
-  const allProductsQuery = useAllProducts();
+  // Each poll refetches every loaded page, so a hidden list is not polled.
+  const isPolled = useIsFocused();
+  const allProductsQuery = useAllProducts(isPolled);
   const isServerSearch = Boolean(search || filter) && !isOffline;
-  const searchQuery = useProductsQuery({ search, filter }, { enabled: isServerSearch, gcTime: 0 });
+  const searchQuery = useProductsQuery(
+    { search, filter },
+    { enabled: isServerSearch, gcTime: 0, meta: { isPolled } },
+  );
   const cachedMatches = useMemo(
     () => allProductsQuery.data?.filter(createProductPredicate({ search, filter })),
     [allProductsQuery.data, search, filter],
@@ -96,5 +102,5 @@ export function useProductList({ search = '', filter }: ProductCriteria): Produc
 
 export function useProductCounts(): ProductCounts | undefined {
   const { storeId } = useMembership();
-  return useQuery({ ...getGetProductCountsQueryOptions(storeId), ...PERSISTED_QUERY }).data;
+  return useQuery({ ...getGetProductCountsQueryOptions(storeId), ...PERSISTED_POLLED_QUERY }).data;
 }

@@ -1,5 +1,4 @@
 import {
-  getGetAccountQueryKey,
   getGetStoreQueryKey,
   getGetStoreQueryOptions,
   type RequestFailure,
@@ -15,16 +14,12 @@ import {
 } from '@tanstack/react-query';
 
 import { useMembership } from '@/context/AccountContext';
+import { refetchAccount } from '@/hooks/account/refetchAccount';
 import { useServerFrame } from '@/hooks/useServerFrame';
 import { queryClient } from '@/services/queryClient';
 import { PERSISTED_QUERY } from '@/services/queryPersistence';
 
 import { refetchSetupProgress } from './useSetupProgress';
-
-/** The account holds a copy of each store's name, logo, currency and time zone. */
-function refetchAccount(): void {
-  void queryClient.invalidateQueries({ queryKey: getGetAccountQueryKey() });
-}
 
 export function useStore(): UseQueryResult<StoreRead> {
   return useQuery({ ...getGetStoreQueryOptions(useMembership().storeId), ...PERSISTED_QUERY });
@@ -33,7 +28,7 @@ export function useStore(): UseQueryResult<StoreRead> {
 export async function saveStoreChanges(storeId: string, changes: StoreUpdate): Promise<StoreRead> {
   const store = await updateStore(storeId, changes);
   queryClient.setQueryData(getGetStoreQueryKey(storeId), store);
-  refetchAccount();
+  void refetchAccount();
   return store;
 }
 
@@ -45,7 +40,7 @@ export function useStoreUpdate(): UseMutationResult<StoreRead, RequestFailure, S
 export function useStoreSync(): void {
   useServerFrame('store.updated', ({ storeId }) => {
     void queryClient.invalidateQueries({ queryKey: getGetStoreQueryKey(storeId) });
-    refetchAccount();
+    void refetchAccount();
   });
   useServerFrame('store.updated', refetchSetupProgress);
   useServerFrame('products.updated', refetchSetupProgress);

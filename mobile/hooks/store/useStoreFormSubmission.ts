@@ -3,7 +3,7 @@ import type { StoreRead, StoreUpdate } from '@jaras/api-client';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { t } from '@/services/i18n';
 import { showSuccessMessage } from '@/stores/snackbar';
-import { pickChanges } from '@/utils/store/changes';
+import { pickChanges } from '@/utils/changes';
 
 import { useStoreUpdate } from './useStore';
 

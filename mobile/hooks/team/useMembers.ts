@@ -16,7 +16,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useMembership } from '@/context/AccountContext';
-import { refetchAccount } from '@/hooks/account/useAccountSync';
+import { refetchAccount } from '@/hooks/account/refetchAccount';
 import { t } from '@/services/i18n';
 import { queryClient } from '@/services/queryClient';
 import { PERSISTED_QUERY } from '@/services/queryPersistence';

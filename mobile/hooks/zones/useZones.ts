@@ -22,7 +22,7 @@ import { t } from '@/services/i18n';
 import { queryClient } from '@/services/queryClient';
 import { PERSISTED_QUERY } from '@/services/queryPersistence';
 import { showSuccessMessage } from '@/stores/snackbar';
-import { pickChanges } from '@/utils/store/changes';
+import { pickChanges, upsertItem } from '@/utils/changes';
 
 // A store has at most 100 zones, so one page holds them all.
 const PAGE_QUERY = { limit: 100 };
@@ -33,12 +33,6 @@ function updateCachedZones(storeId: string, update: (zones: ZoneRead[]) => ZoneR
     (page) => page && { ...page, items: update(page.items) },
   );
   refetchSetupProgress({ storeId });
-}
-
-function upsertZone(zones: ZoneRead[], savedZone: ZoneRead): ZoneRead[] {
-  return zones.some(({ id }) => id === savedZone.id)
-    ? zones.map((zone) => (zone.id === savedZone.id ? savedZone : zone))
-    : [...zones, savedZone];
 }
 
 /** The store's zones, oldest first. Without the `settings` permission it fetches nothing. */
@@ -62,7 +56,7 @@ export function useZoneSave(
         ? updateZone(originalZone.id, pickChanges(values, originalZone))
         : createZone(storeId, values),
     onSuccess(savedZone) {
-      updateCachedZones(storeId, (zones) => upsertZone(zones, savedZone));
+      updateCachedZones(storeId, (zones) => upsertItem(zones, savedZone));
       showSuccessMessage(t('zones.saved'));
     },
   });

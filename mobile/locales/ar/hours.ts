@@ -5,7 +5,6 @@ export const hours: Arabic<'hours'> = {
   timeZone: 'بتوقيت {{city}}',
   range: '{{start}} – {{end}}',
   saved: 'تم حفظ الساعات',
-  offline: 'لا يوجد اتصال. اتصل لتعديل الساعات.',
   availability: {
     alwaysOpen: 'مفتوح 24 ساعة',
     outsideHours: 'خارج الدوام',
@@ -106,13 +105,5 @@ export const hours: Arabic<'hours'> = {
     deleted: 'تم حذف الساعات الخاصة',
     missingTitle: 'هذه الساعات لم تعد موجودة',
     missingHint: 'انتهت أيامها أو حذفها أحد أعضاء الفريق.',
-  },
-  storeMenu: {
-    editProfile: 'تعديل بيانات المتجر',
-    usualPrepTime: 'عادةً {{duration}}',
-    fulfilment: { both: 'كلاهما مفعّل', pickup: 'استلام فقط', delivery: 'توصيل فقط' },
-    noZones: 'لا توجد مناطق بعد',
-    alertsOn: 'التنبيهات مفعّلة',
-    alertsOff: 'التنبيهات متوقفة',
   },
 };

@@ -52,7 +52,6 @@ export const products: Arabic<'products'> = {
   editor: {
     newTitle: 'منتج جديد',
     editTitle: 'تعديل المنتج',
-    offline: 'لا يوجد اتصال. اتصل بالإنترنت للحفظ.',
     details: 'التفاصيل',
     name: 'اسم المنتج',
     description: 'الوصف (اختياري)',

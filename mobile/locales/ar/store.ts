@@ -4,14 +4,20 @@ export const store: Arabic<'store'> = {
   offline: 'لا يوجد اتصال. اتصل بالإنترنت لحفظ التعديلات.',
   create: {
     title: 'أنشئ متجرك',
-    addTitle: 'إضافة متجر',
-    account: 'الحساب',
     join: 'الانضمام إلى متجر',
     joinHint: 'معك رمز دعوة؟ أدخله هنا.',
     regionSummary: 'توقيت {{city}} · {{currency}}',
     submit: 'إنشاء المتجر',
     incomplete: 'أكمل الحقول المحدّدة بالأحمر.',
     created: 'تم إنشاء المتجر',
+  },
+  menu: {
+    editProfile: 'تعديل بيانات المتجر',
+    usualPrepTime: 'عادةً {{duration}}',
+    fulfilment: { both: 'كلاهما مفعّل', pickup: 'استلام فقط', delivery: 'توصيل فقط' },
+    noZones: 'لا توجد مناطق بعد',
+    alertsOn: 'التنبيهات مفعّلة',
+    alertsOff: 'التنبيهات متوقفة',
   },
   profile: { title: 'بيانات المتجر' },
   details: {

@@ -3,7 +3,6 @@ export const hours = {
   timeZone: '{{city}} time',
   range: '{{start}} – {{end}}',
   saved: 'Hours saved',
-  offline: "You're offline. Connect to change the hours.",
   availability: {
     alwaysOpen: 'Open 24 hours',
     outsideHours: 'Outside hours',
@@ -101,13 +100,5 @@ export const hours = {
     deleted: 'Special hours deleted',
     missingTitle: 'These special hours are gone',
     missingHint: 'Their dates have passed, or someone deleted them.',
-  },
-  storeMenu: {
-    editProfile: 'Edit store profile',
-    usualPrepTime: 'Usually {{duration}}',
-    fulfilment: { both: 'Both on', pickup: 'Pickup only', delivery: 'Delivery only' },
-    noZones: 'No zones yet',
-    alertsOn: 'Alerts on',
-    alertsOff: 'Alerts off',
   },
 };

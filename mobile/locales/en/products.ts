@@ -44,7 +44,6 @@ export const products = {
   editor: {
     newTitle: 'New product',
     editTitle: 'Edit product',
-    offline: "You're offline. Reconnect to save.",
     details: 'Details',
     name: 'Product name',
     description: 'Description (optional)',

@@ -2,14 +2,20 @@ export const store = {
   offline: "You're offline. Connect to save changes.",
   create: {
     title: 'Create your store',
-    addTitle: 'Add a store',
-    account: 'Account',
     join: 'Join a store',
     joinHint: 'Have an invite code? Enter it here.',
     regionSummary: '{{city}} time · {{currency}}',
     submit: 'Create store',
     incomplete: 'Complete the fields marked in red.',
     created: 'Store created',
+  },
+  menu: {
+    editProfile: 'Edit store profile',
+    usualPrepTime: 'Usually {{duration}}',
+    fulfilment: { both: 'Both on', pickup: 'Pickup only', delivery: 'Delivery only' },
+    noZones: 'No zones yet',
+    alertsOn: 'Alerts on',
+    alertsOff: 'Alerts off',
   },
   profile: { title: 'Store profile' },
   details: {

@@ -8,11 +8,11 @@ import { PERSISTED_QUERY, startQueryPersistence } from '@/services/queryPersiste
 
 import { buildMembership, buildStore, STORE_ID, USER_ID } from '../support/account';
 import { api } from '../support/api';
+import { fillFields } from '../support/fields';
 import { buildOrder } from '../support/orders';
 import { pressControl, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
 import {
   cafeMembership,
-  fillFields,
   mockMemberships,
   readStoredData,
   receiveMemberships,
@@ -106,8 +106,7 @@ describe('with an unsaved store form', () => {
     queryClient.setQueryData(['/stores/cafe'], buildStore({ id: 'cafe' }));
     act(() => router.push('/settings/profile'));
     await settleRequests();
-    fillFields({ 'Store name': 'Edited name' });
-    await settleRequests();
+    await fillFields({ 'Store name': 'Edited name' });
     return app;
   }
 

@@ -5,13 +5,14 @@ import { usePreferencesStore } from '@/stores/preferences';
 import { buildAccount, buildMembership } from '../support/account';
 import { testAdapters } from '../support/adapters';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
+import { fillFields } from '../support/fields';
 import { pressControl, renderApp } from '../support/renderApp';
-import { cafeMembership, fillFields } from '../support/team';
+import { cafeMembership } from '../support/team';
 
 async function submitPasswordChange() {
   const app = await renderApp('/account');
   await pressControl('Change password');
-  fillFields({ 'Current password': 'old-password', 'New password': 'new-password' });
+  await fillFields({ 'Current password': 'old-password', 'New password': 'new-password' });
   await pressControl('Save');
   return app;
 }
@@ -51,7 +52,7 @@ test('a saved name shows on Account', async () => {
     .reply(({ data }) => [200, { ...account, user: { ...account.user, ...JSON.parse(data) } }]);
   await renderApp('/account');
   await pressControl('Change name');
-  fillFields({ 'Your name': 'Huda Salem' });
+  await fillFields({ 'Your name': 'Huda Salem' });
 
   await pressControl('Save');
 

@@ -2,17 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMembership, STORE_ID } from '../support/account';
 import { api, buildErrorBody } from '../support/api';
+import { fillFields } from '../support/fields';
 import { pressControl, renderApp } from '../support/renderApp';
-import {
-  buildMember,
-  cafeMembership,
-  fillFields,
-  mockMemberships,
-  mockTeam,
-} from '../support/team';
+import { buildMember, cafeMembership, mockMemberships, mockTeam } from '../support/team';
 
 async function submitDeletion() {
-  fillFields({ Password: 'correct-password' });
+  await fillFields({ Password: 'correct-password' });
   await pressControl('Delete account');
   await pressControl('Delete for good');
 }

@@ -6,8 +6,9 @@ import { usePreferencesStore } from '@/stores/preferences';
 
 import { buildMembership } from '../support/account';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
+import { fillFields } from '../support/fields';
 import { pressControl, renderApp } from '../support/renderApp';
-import { cafeMembership, fillFields, mockMemberships } from '../support/team';
+import { cafeMembership, mockMemberships } from '../support/team';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
@@ -28,7 +29,7 @@ async function renderSignedOutForm() {
   const memberships = [buildMembership(), cafeMembership];
   const app = await renderApp('/sign-in', { isSignedIn: false, memberships });
   await pressControl('I have an invite code');
-  fillFields({ ...typedFields, 'Your name': 'Omar' });
+  await fillFields({ ...typedFields, 'Your name': 'Omar' });
   return app;
 }
 
@@ -87,7 +88,7 @@ test('a retry after the account failed to load does not redeem the code again', 
 test('a signed-in user without a store joins and has no screen to go back to', async () => {
   const app = await renderApp('/account', { memberships: [] });
   await pressControl('Join a store');
-  fillFields({ 'Invite code': 'K7M2QX' });
+  await fillFields({ 'Invite code': 'K7M2QX' });
   mockMemberships([{ ...cafeMembership, permissions: ['products'] }]);
 
   await pressControl('Join the store');
@@ -98,7 +99,7 @@ test('a signed-in user without a store joins and has no screen to go back to', a
 
 test('an incomplete code is explained before any request', async () => {
   await renderApp('/join-store');
-  fillFields({ 'Invite code': 'K7M' });
+  await fillFields({ 'Invite code': 'K7M' });
 
   await pressControl('Join the store');
 

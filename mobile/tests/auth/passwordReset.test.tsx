@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
+import { fillFields } from '../support/fields';
 import { pressControl, renderApp } from '../support/renderApp';
-import { fillFields } from '../support/team';
 
 const email = 'huda+shop@example.com';
 
 async function renderNewPasswordForm() {
   api.onPost('/auth/forgot-password').reply(204);
   const app = await renderApp('/sign-in', { isSignedIn: false });
-  fillFields({ 'E-mail': email });
+  await fillFields({ 'E-mail': email });
   await pressControl('Forgot password?');
   await pressControl('Send code');
-  fillFields({ 'Code from the e-mail': '٠٤٢٩١٧', 'New password': 'new-password' });
+  await fillFields({ 'Code from the e-mail': '٠٤٢٩١٧', 'New password': 'new-password' });
   return app;
 }
 

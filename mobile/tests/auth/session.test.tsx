@@ -1,15 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildAccount, USER_ID } from '../support/account';
 import { testAdapters } from '../support/adapters';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
-import { receiveFrame, renderApp, settleRequests } from '../support/renderApp';
+import { fillFields } from '../support/fields';
+import { pressControl, receiveFrame, renderApp } from '../support/renderApp';
 
 async function submitSignInForm(email: string) {
-  fireEvent.changeText(screen.getByLabelText('E-mail'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), 'correct-password');
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
-  await settleRequests();
+  await fillFields({ 'E-mail': email, Password: 'correct-password' });
+  await pressControl('Sign in');
 }
 
 function refetchAccount() {

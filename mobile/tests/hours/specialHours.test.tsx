@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { STORE_ID, STORE_URL } from '../support/account';
 import { api, getRequestBodies } from '../support/api';
-import { buildIntervals, buildSpecialHours, mockSchedule, pickValue } from '../support/hours';
+import { fillField, pickValue } from '../support/fields';
+import { buildIntervals, buildSpecialHours, mockSchedule } from '../support/hours';
 import { pressControl, receiveFrame, renderApp } from '../support/renderApp';
 
 const LIST_URL = `${STORE_URL}/special-hours`;
@@ -91,7 +92,7 @@ test('a confirmed deletion removes the row', async () => {
 test('a deletion on another phone keeps the open form', async () => {
   await renderHours();
   await pressControl('Ramadan');
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Ramadan nights');
+  await fillField('Name', 'Ramadan nights');
   mockSchedule();
 
   await receiveFrame({ type: 'store.updated', data: { storeId: STORE_ID } });

@@ -3,7 +3,8 @@ import { getCalendars, Weekday } from 'expo-localization';
 
 import { STORE_URL } from '../support/account';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
-import { buildWeek, mockSchedule, pickValue } from '../support/hours';
+import { pickValue } from '../support/fields';
+import { buildWeek, mockSchedule } from '../support/hours';
 import { pressControl, renderApp, setNetworkState } from '../support/renderApp';
 
 jest.mock('expo-localization', () => ({

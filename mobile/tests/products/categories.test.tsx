@@ -4,13 +4,8 @@ import { getAutoScrollSpeed } from '@/utils/products/categoryOrder';
 
 import { STORE_ID } from '../support/account';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
-import {
-  buildCategory,
-  buildProduct,
-  CATEGORIES_URL,
-  fillField,
-  mockCatalog,
-} from '../support/products';
+import { fillField } from '../support/fields';
+import { buildCategory, buildProduct, CATEGORIES_URL, mockCatalog } from '../support/products';
 import { pressControl, renderApp } from '../support/renderApp';
 
 const ORDER_URL = `/stores/${STORE_ID}/category-order`;

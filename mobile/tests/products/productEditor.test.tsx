@@ -1,19 +1,19 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { api, getRequestBodies } from '../support/api';
+import { fillField, pickValue } from '../support/fields';
 import {
   buildCategory,
   buildProduct,
   buildTrackedProduct,
   CATEGORIES_URL,
-  fillField,
   mockCatalog,
   PRODUCT_URL,
   PRODUCTS_URL,
   receiveProductChange,
   receiveProductDeletion,
 } from '../support/products';
-import { pressControl, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
+import { pressControl, renderApp, setNetworkState } from '../support/renderApp';
 
 const DESCRIPTION_LABEL = 'Description (optional)';
 
@@ -118,9 +118,7 @@ test.each([
 ])('a discount with %s set to %s is %s', async (fieldName, date, expectedState) => {
   await openEditor(buildProduct({ discountType: 'percent', discountValue: '20.00' }));
 
-  await pressControl(fieldName);
-  fireEvent(screen.getByTestId('date-time-dialog'), 'confirm', date);
-  await settleRequests();
+  await pickValue(fieldName, date);
 
   expect(screen.getByText(expectedState)).toBeOnTheScreen();
 });

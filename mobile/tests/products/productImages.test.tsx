@@ -4,7 +4,8 @@ import type { AxiosProgressEvent } from 'axios';
 import { chooseImages } from '@/services/images';
 
 import { api, getRequestBodies } from '../support/api';
-import { buildProduct, fillField, mockCatalog, PRODUCT_URL } from '../support/products';
+import { fillField } from '../support/fields';
+import { buildProduct, mockCatalog, PRODUCT_URL } from '../support/products';
 import { pressControl, renderApp } from '../support/renderApp';
 
 jest.mock('@/services/images', () => ({

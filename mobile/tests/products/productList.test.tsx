@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { STORE_ID } from '../support/account';
 import { api, buildErrorBody, buildPage } from '../support/api';
+import { fillField } from '../support/fields';
 import {
   buildCategory,
   buildProduct,
   buildTrackedProduct,
   countListRequests,
-  fillField,
   mockCatalog,
   PRODUCT_URL,
   PRODUCTS_URL,
@@ -224,4 +224,28 @@ test("a discount that ends at the store's midnight leaves the list", async () =>
   await settleRequests();
 
   expect(screen.queryByText('SAR 40.00')).toBeNull();
+});
+
+describe('while the WebSocket is down', () => {
+  beforeEach(async () => {
+    mockCatalog(smallCatalog);
+    await renderApp('/products', { isSocketOpen: false });
+  });
+
+  test('the list is polled', async () => {
+    mockCatalog([buildProduct({ name: 'Tea' })]);
+
+    await advanceTime(10_000);
+
+    expect(getProductNames()).toEqual(['Tea']);
+  });
+
+  test('a hidden list is not polled', async () => {
+    await pressControl('Store', 'tab');
+    api.resetHistory();
+
+    await advanceTime(10_000);
+
+    expect(countListRequests()).toBe(0);
+  });
 });

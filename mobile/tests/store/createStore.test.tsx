@@ -5,8 +5,8 @@ import { usePreferencesStore } from '@/stores/preferences';
 
 import { buildAccount, buildMembership, buildStore } from '../support/account';
 import { api, getRequestBodies } from '../support/api';
+import { fillField } from '../support/fields';
 import { pressControl, renderApp, setNetworkState } from '../support/renderApp';
-import { fillField } from '../support/store';
 import { tapMap } from '../support/zones';
 
 jest.mock('expo-localization', () => ({
@@ -26,9 +26,9 @@ function mockCreation(memberships = [newMembership]) {
 }
 
 async function fillDetails() {
-  fillField('Store name', ' Qahwa ');
-  fillField('Phone', '٠٥٠١٢٣٤٥٦٧');
-  fillField('Address', 'Tahlia Street');
+  await fillField('Store name', ' Qahwa ');
+  await fillField('Phone', '٠٥٠١٢٣٤٥٦٧');
+  await fillField('Address', 'Tahlia Street');
   await pressControl('Category: Choose');
   await pressControl('Café and juices', 'radio');
 }
@@ -112,7 +112,7 @@ test('the default currency follows the chosen time zone', async () => {
   await renderApp('/', { memberships: [] });
 
   await pressControl('Time zone: Riyadh');
-  fillField('Search by city or country', 'egypt');
+  await fillField('Search by city or country', 'egypt');
   await pressControl(/Cairo/, 'radio');
 
   expect(screen.getByRole('button', { name: 'Currency: Egyptian Pound' })).toBeOnTheScreen();
@@ -121,11 +121,11 @@ test('the default currency follows the chosen time zone', async () => {
 test('a chosen currency is kept when the time zone changes', async () => {
   await renderApp('/', { memberships: [] });
   await pressControl('Currency: Saudi Riyal');
-  fillField('Search by currency or country', 'usd');
+  await fillField('Search by currency or country', 'usd');
   await pressControl(/US Dollar/, 'radio');
 
   await pressControl('Time zone: Riyadh');
-  fillField('Search by city or country', 'beirut');
+  await fillField('Search by city or country', 'beirut');
   await pressControl(/Beirut/, 'radio');
 
   expect(screen.getByRole('button', { name: 'Currency: US Dollar' })).toBeOnTheScreen();

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildStore, STORE_URL } from '../support/account';
 import { api, getRequestBodies } from '../support/api';
+import { fillField } from '../support/fields';
 import { pressControl, renderApp } from '../support/renderApp';
-import { fillField } from '../support/store';
 import { buildZone, mockStoreAndZones } from '../support/zones';
 
 const CANNOT_ORDER = "Customers can't order";
@@ -17,8 +17,8 @@ function renderFulfilment(zones = [buildZone()]) {
 test('numbers typed in Arabic digits are saved', async () => {
   await renderFulfilment();
 
-  fillField('Default delivery fee', '١٢٫٥');
-  fillField('Estimated delivery time', ' ۳۰ ');
+  await fillField('Default delivery fee', '١٢٫٥');
+  await fillField('Estimated delivery time', ' ۳۰ ');
   await pressControl('Save');
 
   expect(getRequestBodies('patch', STORE_URL)).toEqual([
@@ -29,7 +29,7 @@ test('numbers typed in Arabic digits are saved', async () => {
 test('an empty minimum is saved as zero', async () => {
   await renderFulfilment();
 
-  fillField('Minimum order', '');
+  await fillField('Minimum order', '');
   await pressControl('Save');
 
   expect(getRequestBodies('patch', STORE_URL)).toEqual([{ selfDeliveryMinOrder: '0.00' }]);
@@ -38,7 +38,7 @@ test('an empty minimum is saved as zero', async () => {
 test('an estimate out of range is refused inline', async () => {
   await renderFulfilment();
 
-  fillField('Estimated delivery time', '0');
+  await fillField('Estimated delivery time', '0');
   await pressControl('Save');
 
   expect(screen.getByText('Enter a whole number from 1 to 240.')).toBeOnTheScreen();

@@ -6,8 +6,9 @@ import { selectStore } from '@/stores/preferences';
 
 import { buildMembership, buildStore, STORE_ID, STORE_URL } from '../support/account';
 import { api, getRequestBodies } from '../support/api';
+import { fillField } from '../support/fields';
 import { pressControl, receiveFrame, renderApp, settleRequests } from '../support/renderApp';
-import { fillField, mockSetupProgress } from '../support/store';
+import { mockSetupProgress } from '../support/store';
 import { dragMapPoint, NORTH_EAST } from '../support/zones';
 
 jest.mock('@/services/images', () => ({
@@ -29,7 +30,7 @@ async function receiveStoreUpdate(overrides: Partial<StoreRead>) {
 test('saving sends only the edited field and closes the screen', async () => {
   const app = await renderProfile();
 
-  fillField('Store name', 'Dar Al Shawarma');
+  await fillField('Store name', 'Dar Al Shawarma');
   await pressControl('Save');
 
   expect(getRequestBodies('patch', STORE_URL)).toEqual([{ name: 'Dar Al Shawarma' }]);
@@ -38,7 +39,7 @@ test('saving sends only the edited field and closes the screen', async () => {
 
 test('an update from another phone keeps typed text and is not overwritten', async () => {
   await renderProfile();
-  fillField('Store name', 'Dar Al Shawarma');
+  await fillField('Store name', 'Dar Al Shawarma');
 
   await receiveStoreUpdate({ addressText: 'Al Malqa' });
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('Al Malqa');
@@ -49,7 +50,7 @@ test('an update from another phone keeps typed text and is not overwritten', asy
 
 test('unsaved changes stay guarded after an update from another phone', async () => {
   await renderProfile();
-  fillField('Store name', 'Dar Al Shawarma');
+  await fillField('Store name', 'Dar Al Shawarma');
   await receiveStoreUpdate({ addressText: 'Al Malqa' });
 
   await pressControl('Back');
@@ -63,7 +64,7 @@ test("typed text does not carry over to another store's profile", async () => {
   api.onGet(STORE_URL).reply(200, buildStore());
   const memberships = [buildMembership(), buildMembership({ storeId: secondStore.id })];
   await renderApp('/settings/profile', { memberships });
-  fillField('Store name', 'Dar Al Shawarma');
+  await fillField('Store name', 'Dar Al Shawarma');
 
   act(() => selectStore(secondStore.id));
   await settleRequests();
@@ -86,7 +87,7 @@ test('a failed save shows the error and keeps the input', async () => {
   await renderProfile();
   api.onPatch(STORE_URL).timeout();
 
-  fillField('Store name', 'Dar Al Shawarma');
+  await fillField('Store name', 'Dar Al Shawarma');
   await pressControl('Save');
 
   expect(screen.getByText(/taking too long/)).toBeOnTheScreen();

@@ -1,9 +1,7 @@
 import type { AvailabilityRead, SpecialHoursRead, WeekdayHoursRead } from '@jaras/api-client';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildStore, STORE_ID, STORE_URL } from './account';
 import { api, buildPage } from './api';
-import { pressControl, settleRequests } from './renderApp';
 
 /** Parses `09:00-13:00 18:00-02:00`. An empty `text` is a closed day. */
 export function buildIntervals(text: string) {
@@ -71,11 +69,4 @@ export function mockSchedule({
   api.onGet(`${STORE_URL}/availability`).reply(200, availability);
   api.onGet(`${STORE_URL}/hours`).reply(200, { days: week });
   api.onGet(`${STORE_URL}/special-hours`).reply(200, buildPage(specialHours));
-}
-
-/** Opens the date or time field named `fieldName`, and confirms `value` in its picker. */
-export async function pickValue(fieldName: string | RegExp, value: string) {
-  await pressControl(fieldName);
-  fireEvent(screen.getByTestId('date-time-dialog'), 'confirm', value);
-  await settleRequests();
 }

@@ -1,9 +1,8 @@
 import type { CategoryRead, ProductRead } from '@jaras/api-client';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 import { STORE_ID } from './account';
 import { api, buildErrorBody, buildPage } from './api';
-import { receiveFrame, settleRequests } from './renderApp';
+import { receiveFrame } from './renderApp';
 
 export const PRODUCTS_URL = `/stores/${STORE_ID}/products`;
 export const CATEGORIES_URL = `/stores/${STORE_ID}/categories`;
@@ -80,9 +79,4 @@ export async function receiveProductChange(product: ProductRead) {
 export async function receiveProductDeletion(productId: string) {
   api.onGet(`/products/${productId}`).reply(404, buildErrorBody('not_found'));
   await receiveProductFrame(productId);
-}
-
-export async function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await settleRequests();
 }

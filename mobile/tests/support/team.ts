@@ -1,6 +1,5 @@
 import type { AccountMembership, InviteRead, MembershipRead } from '@jaras/api-client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAccount, buildMembership, STORE_ID, USER_ID } from './account';
 import { api, buildPage } from './api';
@@ -55,12 +54,6 @@ export function mockMemberships(memberships: AccountMembership[]) {
 export function receiveMemberships(memberships: AccountMembership[]) {
   mockMemberships(memberships);
   return receiveFrame({ type: 'membership.updated', data: { userId: USER_ID } });
-}
-
-export function fillFields(textsByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
-  }
 }
 
 /** Everything in AsyncStorage, once the delayed cache write has run. */

@@ -4,8 +4,9 @@ import { Share } from 'react-native';
 
 import { STORE_ID } from '../support/account';
 import { api, getRequestBodies } from '../support/api';
+import { fillFields } from '../support/fields';
 import { pressControl, receiveFrame, renderApp } from '../support/renderApp';
-import { buildInvite, buildMember, fillFields, mockTeam } from '../support/team';
+import { buildInvite, buildMember, mockTeam } from '../support/team';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -59,7 +60,7 @@ test('an e-mailed invite shows its recipient', async () => {
   const sentInvite = buildInvite({ email: 'omar@example.com' });
   api.onPost('/invites/invite-1/email', { email: sentInvite.email }).reply(200, sentInvite);
   await renderInvite();
-  fillFields({ 'Their e-mail': ' omar@example.com ' });
+  await fillFields({ 'Their e-mail': ' omar@example.com ' });
   mockTeam([], [sentInvite]);
 
   await pressControl('Send by e-mail');

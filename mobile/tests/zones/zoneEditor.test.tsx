@@ -5,8 +5,8 @@ import { createPolygon } from '@/utils/zones/geometry';
 
 import { STORE_ID } from '../support/account';
 import { api, getRequestBodies } from '../support/api';
+import { fillFields } from '../support/fields';
 import { pressControl, receiveFrame, renderApp } from '../support/renderApp';
-import { fillField } from '../support/store';
 import {
   buildZone,
   dragMapPoint,
@@ -36,9 +36,9 @@ async function openEditor(buttonName: string | RegExp) {
   await pressControl(buttonName);
 }
 
-async function saveZone(textByLabel: Record<string, string> = {}) {
+async function saveZone(textsByLabel: Record<string, string> = {}) {
   await pressControl(NEXT_BUTTON);
-  Object.entries(textByLabel).forEach(([label, text]) => fillField(label, text));
+  await fillFields(textsByLabel);
   await pressControl('Save zone');
 }
 

@@ -1,4 +1,4 @@
-import { DiscountType, type ProductRead, type ProductUpdate } from '@jaras/api-client';
+import { DiscountType, type ProductRead } from '@jaras/api-client';
 import BigNumber from 'bignumber.js';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -97,14 +97,4 @@ export function createDuplicateValues(original: ProductRead): ProductFormValues 
   // Concatenated, because interpolation would save bidi isolates in the name.
   const name = `${original.name} ${t('products.editor.copySuffix')}`;
   return { ...createFormValues(original), name, stockQty: '0', available: true };
-}
-
-/** Returns the entries of `fields` that differ from `product`. */
-export function selectChangedFields(product: ProductRead, fields: ProductUpdate): ProductUpdate {
-  return Object.fromEntries(
-    Object.entries(fields).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(product[name as keyof ProductUpdate]),
-    ),
-  );
 }

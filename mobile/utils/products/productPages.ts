@@ -1,7 +1,7 @@
 /** Edits of a loaded product list, which spare a refetch of all its pages. */
 import type { CategoryRead, ProductPage, ProductRead } from '@jaras/api-client';
 
-import { createSearchKey } from './search';
+import { createSearchKey } from '@/utils/search';
 
 /** Uncategorised products come last, after those of a category too new to be in `categories`. */
 function getCategoryIndex({ categoryId }: ProductRead, categories: CategoryRead[]): number {

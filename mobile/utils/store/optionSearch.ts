@@ -1,10 +1,10 @@
-import { createSearchKey } from '@/utils/products/search';
+import { createSearchKey, createSearchPredicate } from '@/utils/search';
 
 import type { SearchableOption } from './regions';
 
 interface IndexedOption extends SearchableOption {
   sortKey: string;
-  searchText: string;
+  searchKey: string;
 }
 
 /** Sorts `options` by label, with `selectedValue` first, and normalizes their keywords once. */
@@ -13,13 +13,13 @@ export function indexOptions(options: SearchableOption[], selectedValue: string)
     .map((option) => ({
       ...option,
       sortKey: option.value === selectedValue ? '' : createSearchKey(option.label),
-      searchText: createSearchKey(option.keywords.join(' ')),
+      searchKey: createSearchKey(option.keywords.join(' ')),
     }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
 }
 
 /** Returns the options that contain every word of `query`. */
 export function searchOptions(options: IndexedOption[], query: string): SearchableOption[] {
-  const words = createSearchKey(query).split(' ');
-  return options.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
+  const matchesQuery = createSearchPredicate(query);
+  return options.filter(({ searchKey }) => matchesQuery(searchKey));
 }

@@ -15,7 +15,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { colors } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
-import { refetchAccount } from '@/hooks/account/useAccountSync';
+import { refetchAccount } from '@/hooks/account/refetchAccount';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { t } from '@/services/i18n';
 
@@ -32,7 +32,8 @@ export default function AccountScreen(): ReactNode {
     >
       <ScrollBody onRefresh={refetchAccount}>
         <ProfileHero
-          user={user}
+          name={user.displayName}
+          subtitle={user.email}
           action={
             <IconButton
               icon="edit-2"

@@ -4,22 +4,20 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Screen } from '@/components/shell/Screen';
-import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useAccount } from '@/context/AccountContext';
 import { refetchTeam } from '@/hooks/team/useTeamSync';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { t } from '@/services/i18n';
 import { queryClient } from '@/services/queryClient';
-import { useIsOffline } from '@/stores/connectivity';
 import { showSuccessMessage } from '@/stores/snackbar';
 import { registrationSchema } from '@/utils/auth/schemas';
 
 const nameSchema = registrationSchema.pick({ displayName: true });
 
 export default function NameChangeScreen(): ReactNode {
-  const isOffline = useIsOffline();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(nameSchema),
     defaultValues: { displayName: useAccount().user.displayName },
@@ -40,10 +38,8 @@ export default function NameChangeScreen(): ReactNode {
     <Screen title={t('account.name.title')}>
       <ScrollBody
         footer={
-          <Button
-            size="main"
+          <SubmitButton
             label={t('common.save')}
-            isDisabled={isOffline}
             isLoading={update.isPending}
             onPress={submitForm}
           />

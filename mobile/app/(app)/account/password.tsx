@@ -5,13 +5,12 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Screen } from '@/components/shell/Screen';
-import { Button } from '@/components/ui/Button';
 import { FormPasswordField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { t } from '@/services/i18n';
-import { useIsOffline } from '@/stores/connectivity';
 import { showErrorMessage, showSuccessMessage } from '@/stores/snackbar';
 import { describeError } from '@/utils/errorMessages';
 import { currentPasswordSchema, newPasswordSchema } from '@/utils/fieldSchemas';
@@ -22,7 +21,6 @@ const passwordChangeSchema = z.object({
 });
 
 export default function PasswordChangeScreen(): ReactNode {
-  const isOffline = useIsOffline();
   const { control, handleSubmit, formState, setError, setFocus } = useForm({
     resolver: zodResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -46,10 +44,8 @@ export default function PasswordChangeScreen(): ReactNode {
     <Screen title={t('account.password.title')}>
       <ScrollBody
         footer={
-          <Button
-            size="main"
+          <SubmitButton
             label={t('common.save')}
-            isDisabled={isOffline}
             isLoading={change.isPending}
             onPress={handleSubmit((data) => change.mutate({ data }, { onSuccess: closeScreen }))}
           />

@@ -7,7 +7,7 @@ import { BLANK_FORM_VALUES } from '@/utils/products/productForm';
 
 export default function NewProductScreen(): ReactNode {
   return (
-    <Screen title={t('products.editor.newTitle')} offlineMessage={t('products.editor.offline')}>
+    <Screen title={t('products.editor.newTitle')} offlineMessage={t('store.offline')}>
       <ProductEditor values={BLANK_FORM_VALUES} imageUrls={[]} />
     </Screen>
   );

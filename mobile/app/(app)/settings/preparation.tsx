@@ -3,29 +3,20 @@ import type { ReactNode } from 'react';
 
 import { PrepSettingsFields } from '@/components/preparation/PrepSettingsFields';
 import { PrepStatsSection } from '@/components/preparation/PrepStatsSection';
-import { Screen } from '@/components/shell/Screen';
-import { Button } from '@/components/ui/Button';
+import { StoreSettingsScreen } from '@/components/store/StoreSettingsScreen';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { usePrepSettingsForm } from '@/hooks/preparation/usePrepSettingsForm';
 import { usePrepStats } from '@/hooks/preparation/usePrepStats';
-import { useStore } from '@/hooks/store/useStore';
 import { t } from '@/services/i18n';
-import { useIsOffline } from '@/stores/connectivity';
 
 function PreparationContent({ store }: { store: StoreRead }): ReactNode {
   const form = usePrepSettingsForm(store);
   const statsQuery = usePrepStats();
-  const isOffline = useIsOffline();
   const saveButton = form.hasChanges && (
-    <Button
-      size="main"
-      label={t('common.save')}
-      isDisabled={isOffline}
-      isLoading={form.isSaving}
-      onPress={form.saveChanges}
-    />
+    <SubmitButton label={t('common.save')} isLoading={form.isSaving} onPress={form.saveChanges} />
   );
   return (
     <ScrollBody footer={saveButton} onRefresh={statsQuery.refetch}>
@@ -45,16 +36,9 @@ function PreparationContent({ store }: { store: StoreRead }): ReactNode {
 }
 
 export default function PreparationTimeScreen(): ReactNode {
-  const storeQuery = useStore();
   return (
-    <Screen title={t('preparation.title')}>
-      {storeQuery.data ? (
-        <PreparationContent store={storeQuery.data} />
-      ) : (
-        <ScrollBody>
-          <QueryPlaceholder query={storeQuery} />
-        </ScrollBody>
-      )}
-    </Screen>
+    <StoreSettingsScreen title={t('preparation.title')}>
+      {(store) => <PreparationContent store={store} />}
+    </StoreSettingsScreen>
   );
 }

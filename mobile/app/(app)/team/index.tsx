@@ -9,15 +9,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useMembership } from '@/context/AccountContext';
 import { useInvites } from '@/hooks/team/useInvites';
 import { useMembers } from '@/hooks/team/useMembers';
 import { t } from '@/services/i18n';
-import { useIsOffline } from '@/stores/connectivity';
 
 export default function TeamScreen(): ReactNode {
   const { storeName } = useMembership();
-  const isOffline = useIsOffline();
   const membersQuery = useMembers();
   const invitesQuery = useInvites();
   const members = membersQuery.data;
@@ -27,11 +26,9 @@ export default function TeamScreen(): ReactNode {
       <ScrollBody
         onRefresh={() => Promise.all([membersQuery.refetch(), invitesQuery.refetch()])}
         footer={
-          <Button
-            size="main"
+          <SubmitButton
             icon="user-plus"
             label={t('team.newInvite.title')}
-            isDisabled={isOffline}
             onPress={() => router.push('/team/invites/new')}
           />
         }

@@ -8,7 +8,7 @@ import { createDuplicateValues } from '@/utils/products/productForm';
 
 export default function DuplicateProductScreen(): ReactNode {
   return (
-    <Screen title={t('products.editor.newTitle')} offlineMessage={t('products.editor.offline')}>
+    <Screen title={t('products.editor.newTitle')} offlineMessage={t('store.offline')}>
       <ProductLoader>
         {(original) => (
           <ProductEditor values={createDuplicateValues(original)} imageUrls={original.imageUrls} />

@@ -8,7 +8,7 @@ import { createFormValues } from '@/utils/products/productForm';
 
 export default function EditProductScreen(): ReactNode {
   return (
-    <Screen title={t('products.editor.editTitle')} offlineMessage={t('products.editor.offline')}>
+    <Screen title={t('products.editor.editTitle')} offlineMessage={t('store.offline')}>
       <ProductLoader>
         {(product, isDeleted) => (
           <ProductEditor

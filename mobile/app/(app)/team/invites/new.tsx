@@ -3,18 +3,16 @@ import { type ReactNode, useState } from 'react';
 
 import { Screen } from '@/components/shell/Screen';
 import { PermissionToggles } from '@/components/team/PermissionToggles';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useMembership } from '@/context/AccountContext';
 import { useInviteCreation } from '@/hooks/team/useInvites';
 import { t } from '@/services/i18n';
-import { useIsOffline } from '@/stores/connectivity';
 import { DEFAULT_INVITE_PERMISSIONS } from '@/utils/team/permissions';
 
 export default function NewInviteScreen(): ReactNode {
   const { storeName } = useMembership();
-  const isOffline = useIsOffline();
   const [permissions, setPermissions] = useState(DEFAULT_INVITE_PERMISSIONS);
   const creation = useInviteCreation();
 
@@ -26,10 +24,8 @@ export default function NewInviteScreen(): ReactNode {
     <Screen title={t('team.newInvite.title')} subtitle={storeName}>
       <ScrollBody
         footer={
-          <Button
-            size="main"
+          <SubmitButton
             label={t('team.newInvite.submit')}
-            isDisabled={isOffline}
             isLoading={creation.isPending}
             onPress={submitInvite}
           />
