@@ -44,10 +44,12 @@ class RequestContextMiddleware:
                 headers = MutableHeaders(scope=message)
                 headers["X-Request-Id"] = request_id
                 headers["X-Server-Time"] = get_current_time().isoformat(timespec="milliseconds")
+                # A phone's HTTP cache outlives the session, so a route must opt in to caching.
+                headers.setdefault("Cache-Control", "no-store")
                 logger.info(
                     "request",
                     method=scope["method"],
-                    # The template, not the URL: a path can hold an invite code.
+                    # The template, because the URL holds the caller's input.
                     route=getattr(scope.get("route"), "path", None),
                     status=message["status"],
                     duration_ms=round((time.perf_counter() - start_time) * 1000, 1),

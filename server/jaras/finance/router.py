@@ -39,10 +39,7 @@ def _describe_download(media_type: str) -> dict[int | str, dict[str, Any]]:
 
 
 def _create_download_headers(filename: str) -> dict[str, str]:
-    return {
-        "Content-Disposition": f'attachment; filename="{filename}"',
-        "Cache-Control": "no-store",
-    }
+    return {"Content-Disposition": f'attachment; filename="{filename}"'}
 
 
 @staff_router.get("/stores/{store_id}/ledger")

@@ -26,3 +26,7 @@ def test_oversized_json_names_the_limit(server):
 
     assert read_error(response) == (413, "payload_too_large")
     assert response.json()["details"] == {"maxBytes": 262_144}
+
+
+def test_response_is_not_cacheable_by_default(owner):
+    assert owner.get("/me").headers["Cache-Control"] == "no-store"
