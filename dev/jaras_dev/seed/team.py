@@ -10,6 +10,7 @@ from jaras.core.permissions import Permission, Role
 from jaras.stores.models import Store
 from jaras.team.invites import insert_invite
 from jaras.team.models import Membership
+from jaras.team.schemas import InviteCreate
 from jaras_dev.demo import DEMO_PASSWORD, OWNER_EMAIL, STAFF_EMAIL
 
 _COUNTER_PERMISSIONS = [Permission.ORDERS, Permission.PRODUCTS, Permission.REVIEWS]
@@ -38,7 +39,7 @@ async def insert_staff(session: AsyncSession, store: Store) -> list[User]:
 
 async def insert_open_invite(session: AsyncSession, store: Store) -> None:
     owner = Member(store.owner_id, store.id, Role.OWNER, frozenset(Permission), store.timezone)
-    await insert_invite(session, owner, _COUNTER_PERMISSIONS)
+    await insert_invite(session, owner, InviteCreate(permissions=_COUNTER_PERMISSIONS))
 
 
 async def _insert_user(session: AsyncSession, email: str, display_name: str) -> User:

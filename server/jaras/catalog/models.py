@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from jaras.core.clock import get_current_time
@@ -33,7 +33,6 @@ class Product(Model):
     __table_args__ = (
         CheckConstraint("price > 0", "positive_price"),
         CheckConstraint("stock_qty >= 0 AND reserved_qty >= 0", "non_negative_stock"),
-        UniqueConstraint("request_id", "store_id"),
         Index(None, "store_id", "category_sort_order", "search_key", "id"),
     )
 
@@ -42,7 +41,6 @@ class Product(Model):
     category_id: Mapped[UUID | None] = mapped_column(ForeignKey("categories.id"), index=True)
     # A copy of `Category.sort_order`, so that one index holds the order of the product list.
     category_sort_order: Mapped[int] = mapped_column(server_default=str(UNCATEGORISED_SORT_ORDER))
-    request_id: Mapped[UUID | None]
     name: Mapped[str]
     # `create_search_key(name)`. It sorts by code point, as in the app, in any database locale.
     search_key: Mapped[str] = mapped_column(Text(collation="C"))

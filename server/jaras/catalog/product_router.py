@@ -41,7 +41,6 @@ async def get_product_counts(member: ProductsMember, session: DatabaseSession) -
 async def create_product(
     body: ProductCreate, member: ProductsMember, session: DatabaseSession
 ) -> ProductRead:
-    """Create a product. A repeated `requestId` returns the product that it first created."""
     product = await insert_product(session, member.store_id, body)
     return serialize_product(product, member.store_timezone)
 

@@ -31,15 +31,15 @@ async def insert_product(session: AsyncSession, store_id: UUID, fields: ProductC
     """Create a product, or return the one that `fields.request_id` already created."""
     validate_discount(fields)
     await lock_store(session, store_id)
-    if fields.request_id is not None:
-        statement = select(Product).filter_by(store_id=store_id, request_id=fields.request_id)
-        if existing_product := await session.scalar(statement):
-            return existing_product
+    product_id = fields.derive_resource_id(store_id)
+    if existing_product := await session.get(Product, product_id):
+        return existing_product
     product_count = await session.scalars(select(func.count()).where(Product.store_id == store_id))
     if product_count.one() >= MAX_PRODUCTS:
         raise LimitExceededError("products", MAX_PRODUCTS)
     await require_uploads(session, fields.image_urls, MediaPurpose.PRODUCT, store_id)
     product = Product(
+        id=product_id,
         store_id=store_id,
         category_sort_order=await _load_category_sort_order(session, store_id, fields.category_id),
         search_key=_create_name_key(fields.name),

@@ -8,6 +8,7 @@ from pydantic import Field
 from jaras.catalog.availability import StockLevel
 from jaras.catalog.models import DiscountType
 from jaras.catalog.pricing import DiscountState
+from jaras.core.idempotency import CreateRequest
 from jaras.core.money import ZERO, Money, MoneyInput
 from jaras.core.pagination import Page, PageQuery
 from jaras.core.schemas import OMITTED, TYPED_INPUT, CalendarDate, Schema, Text
@@ -25,8 +26,7 @@ StockQty = Annotated[int, Field(ge=0, le=MAX_STOCK_QTY), TYPED_INPUT]
 ImageUrls = Annotated[list[MediaUrl], Field(max_length=5, description="The first is the cover.")]
 
 
-class ProductCreate(Schema):
-    request_id: UUID | None = None
+class ProductCreate(CreateRequest):
     name: ProductName
     description: Description = ""
     category_id: UUID | None = None

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, computed_field, field_validator, model_validator
 
+from jaras.core.idempotency import CreateRequest
 from jaras.core.pagination import Page
 from jaras.core.schemas import OMITTED, TYPED_INPUT, CalendarDate, Schema, Text, Timestamp
 from jaras.hours.availability import ClosedReason
@@ -83,7 +84,7 @@ class WeeklyHoursUpdate(Schema):
         return sorted(days, key=lambda day: day.weekday)
 
 
-class SpecialHoursCreate(DayHoursInput):
+class SpecialHoursCreate(DayHoursInput, CreateRequest):
     name: SpecialHoursName
     start_date: CalendarDate
     end_date: CalendarDate

@@ -13,6 +13,7 @@ from jaras.hours.models import SpecialHours
 from jaras.hours.openings import ONE_DAY, get_business_day_end
 from jaras.hours.schemas import SpecialHoursCreate, SpecialHoursUpdate
 from jaras.stores.locking import lock_store
+from jaras.stores.models import Store
 
 MAX_SPECIAL_HOURS = 100
 
@@ -37,9 +38,13 @@ async def load_unexpired_condition(
 async def insert_special_hours(
     session: AsyncSession, store_id: UUID, details: SpecialHoursCreate
 ) -> SpecialHours:
-    special_hours = SpecialHours(store_id=store_id)
+    store = await lock_store(session, store_id)
+    special_hours_id = details.derive_resource_id(store_id)
+    if existing_hours := await session.get(SpecialHours, special_hours_id):
+        return existing_hours
+    special_hours = SpecialHours(id=special_hours_id, store_id=store_id)
     apply_special_hours_changes(special_hours, details)
-    await _enforce_limit(session, store_id)
+    await _enforce_limit(session, store)
     session.add(special_hours)
     await session.flush()
     return special_hours
@@ -66,14 +71,13 @@ def apply_special_hours_changes(
         raise HoursOverlapError(*overlap, is_weekly=False)
 
 
-async def _enforce_limit(session: AsyncSession, store_id: UUID) -> None:
+async def _enforce_limit(session: AsyncSession, store: Store) -> None:
     """At the limit, delete the expired ranges, which staff cannot list; raise if there are none."""
-    store = await lock_store(session, store_id)
-    belongs_to_store = SpecialHours.store_id == store_id
+    belongs_to_store = SpecialHours.store_id == store.id
     row_count = (await session.scalars(select(func.count()).where(belongs_to_store))).one()
     if row_count < MAX_SPECIAL_HOURS:
         return
-    is_unexpired = await load_unexpired_condition(session, store_id, store.timezone)
+    is_unexpired = await load_unexpired_condition(session, store.id, store.timezone)
     deleted_ids = await session.scalars(
         delete(SpecialHours).where(belongs_to_store, ~is_unexpired).returning(SpecialHours.id)
     )

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.auth.locking import lock_active_user
+from jaras.core.errors import NotFoundError
 from jaras.core.events import AccessChangedEvent, publish_event
 from jaras.core.permissions import Permission, Role
 from jaras.hours.models import OpeningHours
@@ -17,7 +18,12 @@ _ALL_DAY = [{"opens": "00:00", "closes": "00:00", "overnight": True}]
 async def insert_store(session: AsyncSession, owner_id: UUID, details: StoreCreate) -> Store:
     """Create a store that is open all day, with `owner_id` as its only member."""
     await lock_active_user(session, owner_id)
-    store = Store(owner_id=owner_id, **details.model_dump(by_alias=False))
+    store_id = details.derive_resource_id(owner_id)
+    if existing_store := await session.get(Store, store_id):
+        if existing_store.owner_id != owner_id or existing_store.archived_at:
+            raise NotFoundError
+        return existing_store
+    store = Store(id=store_id, owner_id=owner_id, **details.model_dump(by_alias=False))
     session.add(store)
     await session.flush()
     session.add(

@@ -6,6 +6,7 @@ from uuid import UUID
 from babel.numbers import list_currencies
 from pydantic import AfterValidator, Field, model_validator
 
+from jaras.core.idempotency import CreateRequest
 from jaras.core.money import Money, MoneyInput
 from jaras.core.schemas import (
     OMITTED,
@@ -36,7 +37,7 @@ CurrencyCode = Annotated[Text, Field(max_length=3), AfterValidator(_validate_cur
 DeliveryAmount = Annotated[MoneyInput, Field(ge=0)]
 
 
-class StoreCreate(Schema):
+class StoreCreate(CreateRequest):
     name: StoreName
     phone: PhoneNumber
     category: StoreCategory

@@ -33,7 +33,7 @@ async def create_invite(
     """Create a single-use code, valid for 7 days, and send it to `email` if that is given."""
     if body.email is not None:
         await mailer.consume_quota()
-    invite = await insert_invite(session, owner, body.permissions)
+    invite = await insert_invite(session, owner, body)
     if body.email is not None:
         await mailer.enqueue_mail(invite, body.email)
     return InviteRead.model_validate(invite)

@@ -12,11 +12,10 @@ from jaras.auth.principals import Member
 from jaras.core.clock import get_current_time
 from jaras.core.errors import LimitExceededError
 from jaras.core.pagination import PageQuery, fetch_page
-from jaras.core.permissions import Permission
 from jaras.team.errors import InvalidInviteError, InviteUsedError
 from jaras.team.models import Invite
 from jaras.team.ownership import lock_owned_store
-from jaras.team.schemas import InvitePage
+from jaras.team.schemas import InviteCreate, InvitePage
 
 INVITE_LIFETIME = timedelta(days=7)
 MAX_PENDING_INVITES = 100
@@ -29,10 +28,11 @@ def generate_code() -> str:
     return "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
 
 
-async def insert_invite(
-    session: AsyncSession, owner: Member, permissions: list[Permission]
-) -> Invite:
+async def insert_invite(session: AsyncSession, owner: Member, details: InviteCreate) -> Invite:
     await lock_owned_store(session, owner)
+    invite_id = details.derive_resource_id(owner.store_id)
+    if existing_invite := await session.get(Invite, invite_id):
+        return existing_invite
     result = await session.execute(
         select(func.count()).where(_build_pending_filter(owner.store_id))
     )
@@ -41,7 +41,12 @@ async def insert_invite(
     expires_at = get_current_time() + INVITE_LIFETIME
     statement = (
         insert(Invite)
-        .values(store_id=owner.store_id, permissions=permissions, expires_at=expires_at)
+        .values(
+            id=invite_id,
+            store_id=owner.store_id,
+            permissions=details.permissions,
+            expires_at=expires_at,
+        )
         .on_conflict_do_nothing(index_elements=[Invite.code])
         .returning(Invite)
     )

@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field
 
 from jaras.auth.schemas import DisplayName, Email, Password, SessionToken, TypedCode
 from jaras.core.events import Frame
+from jaras.core.idempotency import CreateRequest
 from jaras.core.language import Language
 from jaras.core.pagination import Page
 from jaras.core.permissions import Permission, Role
@@ -24,7 +25,7 @@ PermissionList = Annotated[
 ]
 
 
-class InviteCreate(Schema):
+class InviteCreate(CreateRequest):
     permissions: PermissionList = DEFAULT_PERMISSIONS
     email: Email | None = None
 

@@ -17,10 +17,13 @@ MAX_ZONES = 100
 async def insert_zone(session: AsyncSession, store_id: UUID, details: ZoneCreate) -> DeliveryZone:
     validate_polygon(details.polygon.coordinates)
     store = await lock_store(session, store_id)
+    zone_id = details.derive_resource_id(store_id)
+    if existing_zone := await session.get(DeliveryZone, zone_id):
+        return existing_zone
     counts = await session.scalars(select(func.count()).where(DeliveryZone.store_id == store_id))
     if counts.one() >= MAX_ZONES:
         raise LimitExceededError("zones", MAX_ZONES)
-    zone = DeliveryZone(store_id=store_id, fee=store.self_delivery_fee, min_order=ZERO)
+    zone = DeliveryZone(id=zone_id, store_id=store_id, fee=store.self_delivery_fee, min_order=ZERO)
     apply_changes(zone, details)
     session.add(zone)
     await session.flush()

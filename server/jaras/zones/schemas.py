@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from jaras.core.idempotency import CreateRequest
 from jaras.core.money import Money
 from jaras.core.pagination import Page
 from jaras.core.schemas import OMITTED, Latitude, Longitude, Schema, Text
@@ -21,7 +22,7 @@ class ZonePolygon(Schema):
     coordinates: list[PolygonRing] = Field(max_length=10)
 
 
-class ZoneCreate(Schema):
+class ZoneCreate(CreateRequest):
     """`fee` defaults to the store's `selfDeliveryFee`, and `minOrder` to 0."""
 
     name: ZoneName

@@ -25,7 +25,6 @@ def upgrade() -> None:
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("category_id", sa.Uuid(), nullable=True),
         sa.Column("category_sort_order", sa.Integer(), server_default="2147483647", nullable=False),
-        sa.Column("request_id", sa.Uuid(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("search_key", sa.Text(collation="C"), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
@@ -50,7 +49,6 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_products_store_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
-        sa.UniqueConstraint("request_id", "store_id", name=op.f("uq_products_request_id_store_id")),
     )
     op.create_index(op.f("ix_products_category_id"), "products", ["category_id"])
     op.create_index(
