@@ -5,7 +5,8 @@ from contextlib import asynccontextmanager
 
 import asyncpg
 from pydantic_core import from_json
-from sqlalchemy import exc
+from sqlalchemy import event, exc
+from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 
 from jaras.core.errors import ServiceUnavailableError
@@ -14,14 +15,22 @@ from jaras.core.events import flush_events
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
 
+_CONNECTION_ERRORS = (
+    ConnectionError,
+    TimeoutError,
+    exc.TimeoutError,
+    # SQLAlchemy does not detect a disconnect while it initializes a new connection.
+    asyncpg.InterfaceError,
+    asyncpg.PostgresConnectionError,
+)
+
 
 class Database:
-    def __init__(
-        self, url: str, pool_size: int, statement_timeout_seconds: float | None = None
-    ) -> None:
+    """`timeout_seconds` bounds each side's wait, because a failed host closes no connection."""
+
+    def __init__(self, url: str, pool_size: int, timeout_seconds: float | None = None) -> None:
         self._url = url
-        # Enforced by the client: a host that stops answering closes no connection.
-        self._statement_timeout_seconds = statement_timeout_seconds
+        self._timeout_seconds = timeout_seconds
         self.engine = create_async_engine(
             "postgresql+asyncpg://",
             # asyncpg parses the URL itself, so libpq parameters such as `sslmode` work.
@@ -32,6 +41,7 @@ class Database:
             hide_parameters=True,
             json_deserializer=from_json,
         )
+        event.listen(self.engine.sync_engine, "handle_error", _abort_unresponsive_connection)
         self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
 
     async def open_connection(self) -> asyncpg.Connection:
@@ -39,7 +49,8 @@ class Database:
             return await asyncpg.connect(
                 self._url,
                 timeout=CONNECT_TIMEOUT_SECONDS,
-                command_timeout=self._statement_timeout_seconds,
+                command_timeout=self._timeout_seconds,
+                server_settings=_build_server_timeouts(self._timeout_seconds),
             )
         except (OSError, asyncpg.PostgresError) as error:
             raise ServiceUnavailableError("The database refused the connection") from error
@@ -52,9 +63,31 @@ class Database:
                 yield session
                 await flush_events(session)
                 await session.commit()
-        except (ConnectionError, TimeoutError, exc.TimeoutError) as error:
+        except _CONNECTION_ERRORS as error:
             raise ServiceUnavailableError("No database connection is available") from error
         except exc.DBAPIError as error:
-            if error.connection_invalidated:
+            if error.connection_invalidated or isinstance(
+                error.driver_exception, _CONNECTION_ERRORS
+            ):
                 raise ServiceUnavailableError("The database connection was lost") from error
             raise
+
+
+def _build_server_timeouts(timeout_seconds: float | None) -> dict[str, str]:
+    """Make PostgreSQL release the locks of a transaction whose client is gone."""
+    if timeout_seconds is None:
+        return {}
+    return {
+        "idle_in_transaction_session_timeout": f"{timeout_seconds}s",
+        # Longer than the client's timeout, so it ends only abandoned statements.
+        "statement_timeout": f"{2 * timeout_seconds}s",
+    }
+
+
+def _abort_unresponsive_connection(context: ExceptionContext) -> None:
+    """Skip the graceful close, which waits without a timeout, and invalidate the pool."""
+    if isinstance(context.original_exception, TimeoutError) and context.connection is not None:
+        driver_connection: asyncpg.Connection = context.connection.connection.driver_connection
+        driver_connection.terminate()
+        # Documented as assignable, although the interface declares no slot for it.
+        context.invalidate_pool_on_disconnect = True  # type: ignore[misc]
