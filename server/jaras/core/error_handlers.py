@@ -47,3 +47,8 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(405)
     async def handle_unknown_method(request: Request, _error: HTTPException) -> Response:
         return create_error_response(MethodNotAllowedError(f"{request.method} is not allowed"))
+
+    @app.exception_handler(413)
+    async def handle_oversized_stream(_request: Request, error: HTTPException) -> Response:
+        """Answer in plain text, which BodyLimitMiddleware replaces with an error body."""
+        return Response(error.detail, error.status_code, media_type="text/plain")

@@ -13,8 +13,8 @@ from jaras.core.error_handlers import create_error_response
 from jaras.core.errors import PayloadTooLargeError, RequestError
 
 MAX_JSON_BYTES = 256 * 1024
-# The largest image, 10 MB, plus multipart framing.
-MAX_UPLOAD_BYTES = 10 * 1024 * 1024 + 16 * 1024
+MAX_UPLOAD_BYTES = 10 * 1024 * 1024
+MULTIPART_FRAMING_BYTES = 16 * 1024
 
 logger = structlog.get_logger()
 
@@ -73,7 +73,9 @@ class BodyLimitMiddleware:
         self._app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        max_bytes = MAX_UPLOAD_BYTES if scope.get("path") == "/media" else MAX_JSON_BYTES
+        is_upload = scope.get("path") == "/media"
+        max_bytes = MAX_UPLOAD_BYTES if is_upload else MAX_JSON_BYTES
+        body_limit = max_bytes + MULTIPART_FRAMING_BYTES if is_upload else max_bytes
         is_replaced = False
 
         async def send_or_replace(message: Message) -> None:
@@ -87,4 +89,4 @@ class BodyLimitMiddleware:
             elif not is_replaced:
                 await send(message)
 
-        await RequestBodyLimitMiddleware(self._app, max_bytes)(scope, receive, send_or_replace)
+        await RequestBodyLimitMiddleware(self._app, body_limit)(scope, receive, send_or_replace)
