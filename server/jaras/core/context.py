@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -27,9 +27,10 @@ async def get_context(connection: HTTPConnection) -> ServerContext:
     return context
 
 
-async def open_request_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    context = await get_context(connection)
-    async with context.database.open_transaction() as session:
+async def open_request_session(request: Request) -> AsyncIterator[AsyncSession]:
+    database = (await get_context(request)).database
+    is_read = request.method == "GET"
+    async with database.open_read_session() if is_read else database.open_transaction() as session:
         yield session
 
 

@@ -1,13 +1,13 @@
 """The connection pool and its transactions."""
 
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
 
 import asyncpg
 from pydantic_core import from_json
 from sqlalchemy import event, exc
 from sqlalchemy.engine import ExceptionContext
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 from jaras.core.errors import ServiceUnavailableError
 from jaras.core.events import flush_events
@@ -42,7 +42,7 @@ class Database:
             json_deserializer=from_json,
         )
         event.listen(self.engine.sync_engine, "handle_error", _abort_unresponsive_connection)
-        self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
+        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
 
     async def open_connection(self) -> asyncpg.Connection:
         try:
@@ -55,11 +55,18 @@ class Database:
         except (OSError, asyncpg.PostgresError) as error:
             raise ServiceUnavailableError("The database refused the connection") from error
 
+    def open_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
+        """Open a session that commits, with its events, unless the block raises."""
+        return self._open_session(self.engine)
+
+    def open_read_session(self) -> AbstractAsyncContextManager[AsyncSession]:
+        """Open a session in autocommit mode, which saves the round trips of BEGIN and COMMIT."""
+        return self._open_session(self._autocommit_engine)
+
     @asynccontextmanager
-    async def open_transaction(self) -> AsyncIterator[AsyncSession]:
-        """Yield a session that commits, with its events, unless the block raises."""
+    async def _open_session(self, engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
         try:
-            async with self._create_session() as session:
+            async with AsyncSession(engine, expire_on_commit=False) as session:
                 yield session
                 await flush_events(session)
                 await session.commit()

@@ -62,6 +62,9 @@ async def create_statement_csv(
     session: AsyncSession, member: Member, month: Month, language: Language
 ) -> bytes:
     """Return the entries of `month`, oldest first, with a running balance."""
+    # The cursor needs a transaction, and the opening balance needs the cursor's snapshot.
+    await session.commit()
+    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     labels, timezone = _LABELS[language], ZoneInfo(member.store_timezone)
     balance, currency = await load_opening_balance(session, member, month)
     output = StringIO()

@@ -30,7 +30,7 @@ async def _broadcast_order(context: ServerContext, hub: Hub, event: OrderChanged
     customer = Audience(customer_id=event.customer_id)
     if not hub.find_connections(staff) and not hub.find_connections(customer):
         return
-    async with context.database.open_transaction() as session:
+    async with context.database.open_read_session() as session:
         row = await load_order_row(session, event.order_id)
         if hub.find_connections(staff):
             frame = create_staff_frame(event, await build_order_detail(session, row))
@@ -43,7 +43,7 @@ async def _broadcast_order(context: ServerContext, hub: Hub, event: OrderChanged
 
 
 async def load_principal(context: ServerContext, token: str) -> Principal:
-    async with context.database.open_transaction() as session:
+    async with context.database.open_read_session() as session:
         return await authenticate_token(session, context.settings, token)
 
 
