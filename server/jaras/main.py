@@ -10,6 +10,7 @@ from fastapi import FastAPI
 
 from jaras.api import create_api
 from jaras.auth.jobs import AUTH_JOBS
+from jaras.catalog.jobs import CATALOG_JOBS
 from jaras.core.context import ServerContext
 from jaras.core.database import Database
 from jaras.core.logs import configure_logging
@@ -28,6 +29,7 @@ from jaras.team.jobs import TEAM_JOBS
 
 JOBS = [
     *AUTH_JOBS,
+    *CATALOG_JOBS,
     *FINANCE_JOBS,
     *MEDIA_JOBS,
     *NOTIFICATIONS_JOBS,

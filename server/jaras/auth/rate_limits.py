@@ -7,12 +7,13 @@ from contextlib import asynccontextmanager
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.auth.errors import RateLimitedError
 from jaras.auth.models import AuthAttempt
 from jaras.core.clock import get_current_time
+from jaras.core.locks import acquire_advisory_lock
 
 ATTEMPT_WINDOW = timedelta(minutes=15)
 MAX_ATTEMPTS_PER_ACCOUNT = 10
@@ -51,7 +52,7 @@ async def limit_failures(
 
 async def _check_limit(session: AsyncSession, key: str, limit: int) -> None:
     # The lock keeps concurrent attempts from all passing the same check.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+    await acquire_advisory_lock(session, key)
     window_start = get_current_time() - ATTEMPT_WINDOW
     oldest_counted_at = await session.scalar(
         select(AuthAttempt.at)

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from jaras.core.clock import get_current_time
@@ -62,12 +62,13 @@ class Product(Model):
 
 
 class StockAdjustment(Model):
-    """The `request_id` of an applied stock delta, so that a retry changes nothing."""
+    """An applied stock delta, so that a retry changes nothing."""
 
     __tablename__ = "stock_adjustments"
+    __table_args__ = (UniqueConstraint("product_id", "user_id", "request_id"),)
 
-    product_id: Mapped[UUID] = mapped_column(
-        ForeignKey("products.id", ondelete="CASCADE"), primary_key=True
-    )
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
-    request_id: Mapped[UUID] = mapped_column(primary_key=True)
+    id: Mapped[PrimaryKey]
+    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id", ondelete="CASCADE"))
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    request_id: Mapped[UUID]
+    created_at: Mapped[CreationTime] = mapped_column(index=True)

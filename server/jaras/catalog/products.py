@@ -9,12 +9,13 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from jaras.catalog.availability import set_product_availability
+from jaras.catalog.availability import is_product_available, set_product_availability
 from jaras.catalog.errors import UnknownCategoryError
 from jaras.catalog.events import publish_products_changed
 from jaras.catalog.models import UNCATEGORISED_SORT_ORDER, Category, Product
 from jaras.catalog.pricing import validate_discount
 from jaras.catalog.schemas import ProductCreate, ProductUpdate
+from jaras.core.clock import get_current_time
 from jaras.core.errors import LimitExceededError, NotFoundError
 from jaras.core.schemas import apply_changes
 from jaras.core.text import create_search_key
@@ -59,7 +60,8 @@ async def edit_product(session: AsyncSession, product: Product, changes: Product
         product.category_sort_order = await _load_category_sort_order(
             session, product.store_id, changes.category_id
         )
-    if "available" in changes.model_fields_set:
+    # An unchanged value keeps the end time of "unavailable for the rest of today".
+    if changes.available not in (None, is_product_available(product, get_current_time())):
         set_product_availability(product, changes.available, until=None)
     apply_changes(product, changes)
     validate_discount(product)

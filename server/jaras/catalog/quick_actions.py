@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.catalog.availability import set_product_availability
@@ -33,7 +34,7 @@ async def apply_stock_delta(
     await lock_product(session, product)
     if adjustment.request_id is not None:
         key = {"product_id": product.id, "user_id": user_id, "request_id": adjustment.request_id}
-        if await session.get(StockAdjustment, key):
+        if await session.scalar(select(StockAdjustment.id).filter_by(**key)):
             return
         session.add(StockAdjustment(**key))
     if not product.track_stock:

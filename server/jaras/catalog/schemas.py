@@ -52,7 +52,7 @@ class ProductUpdate(Schema):
     discount_end: CalendarDate | None = None
     track_stock: bool = OMITTED
     stock_qty: StockQty = OMITTED
-    available: bool = OMITTED
+    available: bool = Field(default=OMITTED, exclude=True)
     image_urls: ImageUrls = OMITTED
 
 

@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from jaras.auth.principals import CustomerPrincipal, Principal
 from jaras.chat.models import Message, SenderType
 from jaras.chat.schemas import MessageRead
-from jaras.core.errors import NotFoundError
 from jaras.core.events import Audience
 from jaras.core.permissions import Permission
 from jaras.orders.access import authorize_order
@@ -27,10 +26,7 @@ class Participant:
 async def load_participant(
     session: AsyncSession, principal: Principal, order_id: UUID
 ) -> Participant:
-    order = await session.get(Order, order_id)
-    if order is None:
-        raise NotFoundError
-    authorize_order(principal, order)
+    order = authorize_order(principal, await session.get(Order, order_id))
     side = SenderType.CUSTOMER if isinstance(principal, CustomerPrincipal) else SenderType.STORE
     return Participant(principal.id, side, order)
 

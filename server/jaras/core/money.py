@@ -13,9 +13,9 @@ MAX_AMOUNT = Decimal("999999999.99")
 
 _CENT = Decimal("0.01")
 _DECIMAL_NUMBER = re.compile(r"[-+]?([0-9]{1,20}[.,]?[0-9]{0,20}|[.,][0-9]{1,20})")
-_GROUPED_NUMBER = re.compile(r"[-+]?[0-9]{1,3}(,[0-9]{3}){1,6}(\.[0-9]+)?")
+_GROUPED_NUMBER = re.compile(r"[-+]?[0-9]{1,3}([,٬][0-9]{3}){1,6}(\.[0-9]+)?")
 _AMBIGUOUS_NUMBER = re.compile(r"[-+]?[0-9]{1,3},[0-9]{3}")
-_ASCII_SYMBOLS = str.maketrans("٫،−", ".,-", "٬")
+_ASCII_SYMBOLS = str.maketrans("٫،−", ".,-")
 
 
 def round_money(amount: Decimal) -> Decimal:
@@ -32,7 +32,7 @@ def parse_amount(value: object) -> Decimal:
     if _AMBIGUOUS_NUMBER.fullmatch(text):
         raise ValueError(f"{text} is ambiguous; write it without a thousands separator")
     if _GROUPED_NUMBER.fullmatch(text):
-        text = text.replace(",", "")
+        text = re.sub("[,٬]", "", text)
     if not _DECIMAL_NUMBER.fullmatch(text):
         raise ValueError("must be a decimal amount such as 12.50")
     text = text.replace(",", ".")

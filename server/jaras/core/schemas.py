@@ -1,5 +1,6 @@
 """The base class and field types of request and response bodies."""
 
+import re
 from datetime import UTC, date, datetime
 from typing import Annotated, Any
 from zoneinfo import available_timezones
@@ -21,6 +22,8 @@ from jaras.core.text import normalize_typed_text
 OMITTED: Any = None
 
 _TIMEZONES = available_timezones() - {"Factory", "localtime"}
+# Five digits admit the hotline numbers that Egyptian stores use.
+_PHONE_NUMBER = re.compile(r"\(?\+?[ ().-]*([0-9][ ().-]*){5,15}")
 
 
 class Schema(BaseModel):
@@ -52,6 +55,12 @@ def _validate_timezone(name: str) -> str:
     return name
 
 
+def _validate_phone_number(number: str) -> str:
+    if not _PHONE_NUMBER.fullmatch(number):
+        raise ValueError("must have 5 to 15 digits, with an optional leading plus sign")
+    return number
+
+
 # Accepts Arabic-Indic digits and surrounding spaces: `Annotated[int, Field(le=9), TYPED_INPUT]`.
 TYPED_INPUT = BeforeValidator(_normalize_input)
 
@@ -66,7 +75,6 @@ Timestamp = Annotated[
     Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(2100, 1, 1, tzinfo=UTC)),
     AfterValidator(lambda instant: instant.astimezone(UTC)),
 ]
-# 6 to 15 digits, with an optional leading plus sign and the usual separators.
 PhoneNumber = Annotated[
-    str, Field(max_length=32, pattern=r"^\(?\+?[ ().-]*([0-9][ ().-]*){6,15}$"), TYPED_INPUT
+    str, Field(max_length=32), TYPED_INPUT, AfterValidator(_validate_phone_number)
 ]

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.core.clock import get_current_time
 from jaras.core.context import ServerContext
+from jaras.core.locks import acquire_advisory_lock
 from jaras.core.money import ZERO
 from jaras.finance.models import Invoice, LedgerEntry, LedgerEntryType
 from jaras.finance.months import Month
@@ -19,9 +20,6 @@ from jaras.stores.models import Store
 ISSUE_DELAY = timedelta(minutes=10)
 
 _EPOCH = datetime.fromtimestamp(0, UTC)
-# Serializes issuing across workers, which also keeps the sequence numbers free of gaps.
-_LOCK_INVOICING = select(func.pg_advisory_xact_lock(func.hashtext("invoicing")))
-
 _IS_SALE = LedgerEntry.type == LedgerEntryType.SALE
 _IS_COMMISSION = LedgerEntry.type == LedgerEntryType.COMMISSION
 _LAST_INVOICE = (
@@ -86,7 +84,8 @@ async def issue_due_invoices(context: ServerContext) -> None:
 
 
 async def _issue_store_invoices(session: AsyncSession, store_id: UUID, now: datetime) -> None:
-    await session.execute(_LOCK_INVOICING)
+    # One lock for all stores, which keeps the sequence numbers free of gaps.
+    await acquire_advisory_lock(session, "invoicing")
     # The state is read again under the lock, since another worker may have issued the invoice.
     while row := (await session.execute(_BILLING_STATES.where(Store.id == store_id))).first():
         state = _BillingState(*row)

@@ -39,8 +39,8 @@ async def record_marketplace_entry(
     session: AsyncSession, store_id: UUID, details: LedgerEntryCreate
 ) -> LedgerEntry:
     """Insert a payout or an adjustment, or return the entry that has `details.request_id`."""
-    currency = await session.scalar(select(Store.currency).where(Store.id == store_id))
-    if currency is None:
+    store = await session.get(Store, store_id)
+    if store is None:
         raise NotFoundError
     entry: LedgerEntry | None = await session.scalar(
         insert(LedgerEntry)
@@ -52,7 +52,7 @@ async def record_marketplace_entry(
         return await _load_recorded_entry(session, store_id, details)
     publish_ledger_updated(session, store_id)
     if entry.type is LedgerEntryType.PAYOUT:
-        await notify_payout(session, entry, currency)
+        await notify_payout(session, entry, store.timezone)
     return entry
 
 

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.auth.principals import CustomerPrincipal, Principal
-from jaras.core.errors import ForbiddenError, InvalidInputError, NotFoundError
+from jaras.core.errors import ForbiddenError, InvalidInputError
 from jaras.core.permissions import Permission
 from jaras.media.models import MediaPurpose, Upload
 from jaras.media.schemas import UploadCreate
@@ -24,7 +24,7 @@ async def authorize_upload(session: AsyncSession, principal: Principal, form: Up
     if form.purpose is MediaPurpose.CHAT:
         if form.order_id is None:
             raise InvalidInputError({"orderId": "is required for purpose chat"})
-        return _require_order_access(principal, await session.get(Order, form.order_id)).store_id
+        return authorize_order(principal, await session.get(Order, form.order_id)).store_id
     if isinstance(principal, CustomerPrincipal):
         raise ForbiddenError("A customer token allows only purpose chat")
     if form.store_id is None:
@@ -34,11 +34,4 @@ async def authorize_upload(session: AsyncSession, principal: Principal, form: Up
 
 async def authorize_chat_photo(session: AsyncSession, principal: Principal, url: str) -> None:
     order = await session.scalar(select(Order).join(Upload).where(Upload.url == url))
-    _require_order_access(principal, order)
-
-
-def _require_order_access(principal: Principal, order: Order | None) -> Order:
-    if order is None:
-        raise NotFoundError
     authorize_order(principal, order)
-    return order

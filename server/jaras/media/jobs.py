@@ -11,8 +11,7 @@ from jaras.chat.models import Message
 from jaras.core.clock import get_current_time
 from jaras.core.context import ServerContext
 from jaras.core.scheduler import Job
-from jaras.media.models import MediaPurpose, Upload
-from jaras.media.references import get_next_usage_check_time
+from jaras.media.models import Upload
 from jaras.media.storage import delete_image_files
 from jaras.stores.models import Store
 
@@ -41,17 +40,14 @@ async def _claim_due_uploads(session: AsyncSession) -> Sequence[Upload]:
 
 
 async def _delete_unused_rows(session: AsyncSession, uploads: Sequence[Upload]) -> list[str]:
-    """Delete or reschedule each of `uploads`, and return the deleted URLs."""
+    """Delete those of `uploads` that nothing uses, and return their URLs."""
     used_urls = await _load_used_urls(session, uploads)
     unused_urls = []
     for upload in uploads:
         if upload.url not in used_urls:
             unused_urls.append(upload.url)
-        elif upload.purpose is MediaPurpose.LOGO:
-            # A store has one logo in use, so these checks do not grow with its history.
-            upload.usage_check_at = get_next_usage_check_time()
         else:
-            # A message is permanent, and a product calls `release_uploads` to drop an image.
+            # `release_uploads` schedules the next check when a product or store drops the image.
             upload.usage_check_at = None
     await session.execute(delete(Upload).where(Upload.url.in_(unused_urls)))
     return unused_urls

@@ -17,7 +17,6 @@ from jaras.notifications.kinds import AlertKind
 from jaras.notifications.models import Notification
 from jaras.orders.models import Order
 from jaras.reviews.models import Review
-from jaras.stores.models import Store
 
 MAX_PREVIEW_LENGTH = 140
 
@@ -68,12 +67,10 @@ async def notify_review(session: AsyncSession, order: Order, review: Review) -> 
     await raise_alert(session, order.store_id, AlertKind.REVIEW, review.id, parameters)
 
 
-async def notify_payout(session: AsyncSession, entry: LedgerEntry, currency: str) -> None:
-    store = await session.get_one(Store, entry.store_id)
+async def notify_payout(session: AsyncSession, entry: LedgerEntry, timezone: str) -> None:
     parameters = {
         "amount": format_money(abs(entry.amount)),
-        "currency": currency,
-        "statement_month": f"{get_local_date(entry.at, store.timezone):%Y-%m}",
+        "statement_month": f"{get_local_date(entry.at, timezone):%Y-%m}",
     }
     await raise_alert(session, entry.store_id, AlertKind.PAYOUT, entry.id, parameters)
 

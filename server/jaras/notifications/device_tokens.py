@@ -1,11 +1,12 @@
 """Push tokens. Each belongs to one session, and a session has at most one."""
 
-from sqlalchemy import delete, exists, func, or_, select
+from sqlalchemy import delete, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.auth.models import UserSession
 from jaras.auth.principals import UserPrincipal
 from jaras.core.errors import UnauthenticatedError
+from jaras.core.locks import acquire_advisory_lock
 from jaras.notifications.models import DeviceToken
 from jaras.notifications.schemas import DeviceTokenUpdate
 
@@ -17,7 +18,7 @@ async def save_device_token(
     # The table has two unique keys and ON CONFLICT handles one, so both are locked instead.
     if not await session.get(UserSession, user.session_id, with_for_update={"key_share": True}):
         raise UnauthenticatedError("The session is revoked")
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(device.token))))
+    await acquire_advisory_lock(session, f"device_token:{device.token}")
     await session.execute(
         delete(DeviceToken).where(
             or_(DeviceToken.session_id == user.session_id, DeviceToken.token == device.token)

@@ -80,7 +80,7 @@ async def raise_alert(
     ref_id: UUID,
     parameters: Mapping[str, object],
 ) -> None:
-    """Alert the members who may read `kind`. `parameters["currency"]` defaults to the store's."""
+    """Alert the members who may read `kind`. The store's `currency` joins `parameters`."""
     rows = await session.execute(
         _FAN_OUT_ALERT,
         {

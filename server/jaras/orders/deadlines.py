@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import Interval, case, literal_column
+from sqlalchemy import DateTime, Interval, case, func, literal_column
 
 from jaras.orders.errors import ReadyByInPastError
 from jaras.orders.models import Fulfilment, Order
@@ -11,11 +11,14 @@ from jaras.stores.models import Store
 REMINDER_INTERVAL = timedelta(minutes=10)
 
 _SQL_MINUTE = literal_column("interval '1 minute'", Interval)
+_AUTO_REJECT_START = func.greatest(
+    Order.created_at, Store.auto_reject_saved_at, type_=DateTime(timezone=True)
+)
 
 # Equivalent to `status = 'new'`, but matches a partial index that spans all stores.
 IS_UNANSWERED = Order.remind_at.is_not(None)
 # These two derive from the joined `Store`, so a changed setting applies to open orders at once.
-AUTO_REJECT_AT = case((IS_UNANSWERED, Order.created_at + Store.auto_reject_minutes * _SQL_MINUTE))
+AUTO_REJECT_AT = case((IS_UNANSWERED, _AUTO_REJECT_START + Store.auto_reject_minutes * _SQL_MINUTE))
 ESTIMATED_DELIVERY_AT = case(
     (
         Order.closed_at.is_(None) & (Order.fulfilment == Fulfilment.DELIVERY),

@@ -1,17 +1,14 @@
 """Changes to a locked order that keep its stage: the promised time and item quantities."""
 
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from jaras.catalog.availability import set_product_availability
-from jaras.catalog.events import publish_products_changed
-from jaras.catalog.models import Product
+from jaras.catalog.quick_actions import switch_availability
+from jaras.catalog.schemas import ProductAvailabilityUpdate
 from jaras.core.clock import get_current_time
 from jaras.core.errors import NotFoundError
-from jaras.hours.schedules import load_next_business_day_start
 from jaras.orders.deadlines import shift_ready_by
 from jaras.orders.errors import (
     LastItemError,
@@ -25,7 +22,6 @@ from jaras.orders.requests import OrderItemUpdate, PrepTimeUpdate, UnavailablePe
 from jaras.orders.schemas import ItemChangeDetails, PrepTimeChangeDetails
 from jaras.orders.stock import load_items, lock_products, publish_stock_change, release_stock
 from jaras.orders.totals import update_totals
-from jaras.stores.models import Store
 
 
 async def apply_prep_time_update(
@@ -69,7 +65,9 @@ async def apply_item_update(
     now = get_current_time()
     products = await lock_products(session, order.store_id, [item.product_id])
     if request.mark_unavailable and item.product_id in products:
-        await _mark_unavailable(session, products[item.product_id], request.mark_unavailable, now)
+        rest_of_today = request.mark_unavailable is UnavailablePeriod.REST_OF_TODAY
+        change = ProductAvailabilityUpdate(available=False, rest_of_today=rest_of_today)
+        await switch_availability(session, products[item.product_id], change)
     release_stock([item], products, kept_qty=request.qty)
     publish_stock_change(session, order.store_id, products)
 
@@ -90,14 +88,3 @@ async def _has_item_event(session: AsyncSession, order: Order, item_id: UUID) ->
         OrderEvent.order_id == order.id, OrderEvent.details["itemId"].astext == str(item_id)
     )
     return bool(await session.scalar(select(has_event)))
-
-
-async def _mark_unavailable(
-    session: AsyncSession, product: Product, period: UnavailablePeriod, now: datetime
-) -> None:
-    until = None
-    if period is UnavailablePeriod.REST_OF_TODAY:
-        store = await session.get_one(Store, product.store_id)
-        until = await load_next_business_day_start(session, store, now)
-    set_product_availability(product, available=False, until=until)
-    publish_products_changed(session, product.store_id, [product.id])

@@ -23,7 +23,8 @@ async def is_replay(
     session: AsyncSession, order: Order, user_id: UUID, request_id: UUID | None
 ) -> bool:
     """Return whether `user_id` already changed the locked `order` with `request_id`."""
-    if request_id is None:
+    # Version 1 has no event to match.
+    if request_id is None or order.version == 1:
         return False
     parameters = {"order_id": order.id, "user_id": user_id, "request_id": request_id}
     return bool(await session.scalar(_SELECT_IS_REPLAY, parameters))

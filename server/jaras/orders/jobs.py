@@ -1,7 +1,9 @@
 """The repeat alert and the automatic rejection of unanswered orders."""
 
 from collections.abc import Awaitable, Callable
+from uuid import UUID
 
+import structlog
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -23,6 +25,8 @@ _CLAIM_UNANSWERED_ORDER = (
     .with_for_update(of=Order, key_share=True, skip_locked=True)
 )
 
+logger = structlog.get_logger()
+
 
 async def process_unanswered_orders(context: ServerContext) -> None:
     """Reject first, so that an order that is due for both raises no repeat alert."""
@@ -37,12 +41,22 @@ async def _process_due_orders(
     process_order: Callable[[AsyncSession, Order], Awaitable[None]],
 ) -> None:
     """Use one transaction for each order: a batch would lock products out of key order."""
+    failed_ids: list[UUID] = []
     while True:
         async with context.database.open_transaction() as session:
-            order = await session.scalar(_CLAIM_UNANSWERED_ORDER.where(is_due))
+            order = await session.scalar(
+                _CLAIM_UNANSWERED_ORDER.where(is_due, Order.id.not_in(failed_ids))
+            )
             if order is None:
                 return
-            await process_order(session, order)
+            order_id = order.id
+            try:
+                async with session.begin_nested():
+                    await process_order(session, order)
+            except Exception:
+                # The next run retries this order; the other due orders must not wait for it.
+                logger.exception("due_order_failed", order_id=str(order_id))
+                failed_ids.append(order_id)
 
 
 async def _send_reminder(session: AsyncSession, order: Order) -> None:

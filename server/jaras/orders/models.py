@@ -81,7 +81,7 @@ class Order(Model):
     __tablename__ = "orders"
     __table_args__ = (
         UniqueConstraint("store_id", "number"),
-        UniqueConstraint("customer_id", "request_id"),
+        UniqueConstraint("customer_id", "request_id", "store_id"),
         CheckConstraint("total = subtotal - discount + delivery_fee", "total"),
         Index(None, "store_id", "status", postgresql_where=text("closed_at IS NULL")),
         Index(None, "store_id", "closed_at", "id", postgresql_where=_IS_CLOSED),

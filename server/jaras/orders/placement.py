@@ -1,19 +1,19 @@
 """Order placement.
 
-The counter lock serializes the placements of one store, so every check that needs no product
-lock runs before it is taken.
+The counter lock serializes the placements of one store, so it is taken last.
 """
 
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, func, select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.catalog.availability import is_product_available
 from jaras.catalog.pricing import calculate_discounted_price
 from jaras.core.clock import get_current_time, get_local_date
 from jaras.core.errors import InvalidInputError, NotFoundError
+from jaras.core.locks import acquire_advisory_lock
 from jaras.core.money import ZERO
 from jaras.core.text import create_search_key
 from jaras.customers.models import Customer
@@ -33,16 +33,17 @@ from jaras.orders.models import Fulfilment, Order, OrderCounter, OrderItem
 from jaras.orders.requests import OrderCreate, OrderItemCreate
 from jaras.orders.stock import ProductsById, lock_products, publish_stock_change, reserve_stock
 from jaras.orders.totals import update_totals
-from jaras.stores.models import Store
+from jaras.stores.models import Store, StoreStatus, resolve_status
 from jaras.zones.matching import find_delivery_zone, get_effective_min_order
 from jaras.zones.models import DeliveryZone
 
-_LOCK_REQUEST = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
-_SELECT_PLACED_ORDER_ID = select(Order.id).where(
-    Order.customer_id == bindparam("customer_id"), Order.request_id == bindparam("request_id")
+_PLACED_ORDER_ID = select(Order.id).where(
+    Order.store_id == Store.id,
+    Order.customer_id == Customer.id,
+    Order.request_id == bindparam("request_id"),
 )
-_SELECT_STORE_AND_CUSTOMER = (
-    select(Store, Customer)
+_SELECT_PLACEMENT_INPUTS = (
+    select(Store, Customer, _PLACED_ORDER_ID.scalar_subquery())
     .join(Customer, Customer.id == bindparam("customer_id"))
     .where(Store.id == bindparam("store_id"), Store.archived_at.is_(None))
 )
@@ -53,25 +54,34 @@ _INCREMENT_COUNTER = (
     .returning(OrderCounter.last_number)
     .execution_options(dml_strategy="core_only")
 )
-_SELECT_ARCHIVED_AT = select(Store.archived_at).where(Store.id == bindparam("store_id"))
+_SELECT_STATUS = select(Store.status, Store.status_until).where(
+    Store.id == bindparam("store_id"), Store.archived_at.is_(None)
+)
 
 
 async def submit_order(
     session: AsyncSession, customer_id: UUID, store_id: UUID, request: OrderCreate
 ) -> UUID:
     """Place the order and return its id. A repeated `request_id` returns the first order's id."""
-    if placed_order_id := await _find_placed_order(session, customer_id, request.request_id):
+    # A concurrent retry waits here, and then finds the order.
+    await acquire_advisory_lock(session, f"order:{customer_id}:{request.request_id}")
+    parameters = {
+        "store_id": store_id,
+        "customer_id": customer_id,
+        "request_id": request.request_id,
+    }
+    row = (await session.execute(_SELECT_PLACEMENT_INPUTS, parameters)).first()
+    if row is None:
+        raise NotFoundError
+    store, customer, placed_order_id = row
+    if placed_order_id is not None:
         return placed_order_id
-    store, customer = await _load_store_and_customer(session, store_id, customer_id)
+
     await _require_open_store(session, store, request.fulfilment)
     zone = await _resolve_zone(session, store, request)
-    order = _create_order(store, customer, zone, request)
-
-    order.number = await _allocate_number(session, store.id)
-    order.created_at = order.updated_at = get_current_time()
-    order.remind_at = order.created_at + REMINDER_INTERVAL
     products = await lock_products(session, store.id, (line.product_id for line in request.items))
-    _require_available_products(request.items, products, order.created_at)
+    _require_available_products(request.items, products, get_current_time())
+    order = _create_order(store, customer, zone, request)
     items = _create_items(order, request.items, products, store.timezone)
     reserve_stock(items, products)
     update_totals(order, items)
@@ -79,32 +89,11 @@ async def submit_order(
     if order.subtotal - order.discount < min_order:
         raise BelowMinimumOrderError(min_order)
 
-    session.add(order)
-    await session.flush()
-    session.add_all(items)
+    await _insert_order(session, order, items)
     publish_order(session, order, "order.new")
     publish_stock_change(session, store.id, products)
     await notify_new_order(session, order)
     return order.id
-
-
-async def _find_placed_order(
-    session: AsyncSession, customer_id: UUID, request_id: UUID
-) -> UUID | None:
-    """Wait for any concurrent request with `request_id`, then return the order that it placed."""
-    await session.execute(_LOCK_REQUEST, {"key": f"order:{customer_id}:{request_id}"})
-    parameters = {"customer_id": customer_id, "request_id": request_id}
-    return (await session.scalars(_SELECT_PLACED_ORDER_ID, parameters)).first()
-
-
-async def _load_store_and_customer(
-    session: AsyncSession, store_id: UUID, customer_id: UUID
-) -> tuple[Store, Customer]:
-    parameters = {"store_id": store_id, "customer_id": customer_id}
-    row = (await session.execute(_SELECT_STORE_AND_CUSTOMER, parameters)).first()
-    if row is None:
-        raise NotFoundError
-    return row.Store, row.Customer
 
 
 async def _require_open_store(session: AsyncSession, store: Store, fulfilment: Fulfilment) -> None:
@@ -128,13 +117,20 @@ async def _resolve_zone(
     return zone
 
 
-async def _allocate_number(session: AsyncSession, store_id: UUID) -> int:
-    """Lock the store's counter until the transaction ends, and return the next order number."""
-    number = (await session.scalars(_INCREMENT_COUNTER, {"counter_store_id": store_id})).one()
-    # The store may have been archived while this transaction waited for the lock.
-    if await session.scalar(_SELECT_ARCHIVED_AT, {"store_id": store_id}):
+async def _insert_order(session: AsyncSession, order: Order, items: list[OrderItem]) -> None:
+    numbers = await session.scalars(_INCREMENT_COUNTER, {"counter_store_id": order.store_id})
+    order.number = numbers.one()
+    order.created_at = order.updated_at = get_current_time()
+    order.remind_at = order.created_at + REMINDER_INTERVAL
+    # The store may have been archived or closed while this transaction waited for its locks.
+    store = (await session.execute(_SELECT_STATUS, {"store_id": order.store_id})).first()
+    if store is None:
         raise NotFoundError
-    return number
+    if resolve_status(store.status, store.status_until, order.created_at) is StoreStatus.CLOSED:
+        raise StoreClosedError("The store is closed")
+    session.add(order)
+    await session.flush()
+    session.add_all(items)
 
 
 def _require_available_products(
@@ -174,7 +170,7 @@ def _create_order(
 def _create_items(
     order: Order, lines: list[OrderItemCreate], products: ProductsById, timezone: str
 ) -> list[OrderItem]:
-    local_date = get_local_date(order.created_at, timezone)
+    local_date = get_local_date(get_current_time(), timezone)
     items = []
     for line_index, line in enumerate(lines):
         product = products[line.product_id]

@@ -27,7 +27,7 @@ from jaras.orders.stock import (
     release_stock,
 )
 from jaras.orders.transition_table import get_statuses, validate_transition
-from jaras.preparation.suggestions import get_order_size, load_prep_suggestions
+from jaras.preparation.suggestions import load_extra_minutes
 
 
 async def apply_staff_transition(
@@ -95,11 +95,10 @@ async def _apply_transition(
 async def _accept_order(
     session: AsyncSession, order: Order, prep_minutes: int, now: datetime
 ) -> None:
-    suggestions = await load_prep_suggestions(session, order.store_id)
-    suggestion = suggestions[get_order_size(order.item_count)]
+    load_minutes, busy_minutes = await load_extra_minutes(session, order.store_id)
     await _update_stock(session, order, deduct_stock)
-    order.load_minutes = suggestion.load_minutes
-    order.busy_minutes = suggestion.busy_minutes
+    order.load_minutes = load_minutes
+    order.busy_minutes = busy_minutes
     order.prep_minutes = prep_minutes
     order.accepted_at = now
     order.ready_by = order.promised_ready_by = calculate_ready_by(now, prep_minutes)

@@ -72,11 +72,11 @@ def _find_slowest_hours(rows: Sequence[MetricsRow]) -> list[MetricsRow]:
 async def load_today_summary(session: AsyncSession, member: Member) -> TodaySummary:
     today = get_local_date(get_current_time(), member.store_timezone)
     metrics = (await session.execute(_select_metrics(member, today, today))).one()
-    count_orders = select(func.count()).where(Order.store_id == member.store_id)
+    order_count = select(func.count()).where(Order.store_id == member.store_id)
     totals = await session.execute(
-        count_orders.add_columns(
+        order_count.add_columns(
             func.coalesce(func.sum(Order.total), ZERO),
-            count_orders.where(Order.closed_at.is_(None)).correlate(None).scalar_subquery(),
+            order_count.where(Order.closed_at.is_(None)).correlate(None).scalar_subquery(),
         ).where(
             Order.closed_at >= get_day_start(today, member.store_timezone),
             Order.status == OrderStatus.COMPLETED,

@@ -1,10 +1,22 @@
 """The suggested preparation time of a new order, from the store's history, load and status."""
 
 import math
-from datetime import timedelta
+from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Float, Select, bindparam, func, literal_column, select, text, true, union_all
+from sqlalchemy import (
+    Float,
+    Row,
+    Select,
+    bindparam,
+    func,
+    literal_column,
+    select,
+    text,
+    true,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.core.clock import get_current_time
@@ -16,7 +28,7 @@ from jaras.preparation.models import (
     OrderSize,
 )
 from jaras.preparation.schemas import PrepSuggestion
-from jaras.stores.models import Store, StoreStatus
+from jaras.stores.models import Store, StoreStatus, resolve_status
 
 HISTORY_WINDOW = timedelta(days=28)
 MIN_SAMPLE_COUNT = 5
@@ -59,12 +71,16 @@ _PREPARING_COUNT = (
     )
     .scalar_subquery()
 )
+_SELECT_WORKLOAD = select(
+    Store.status,
+    Store.status_until,
+    Store.busy_extra_minutes,
+    _PREPARING_COUNT.label("preparing_count"),
+).where(Store.id == bindparam("store_id"))
 # One row per order size.
-_SELECT_SUGGESTION_INPUTS = (
-    select(Store, _PREPARING_COUNT, _HISTORY)
-    .join(_HISTORY, true())
-    .where(Store.id == bindparam("store_id"))
-)
+_SELECT_SUGGESTION_INPUTS = _SELECT_WORKLOAD.add_columns(
+    Store.default_prep_minutes, _HISTORY
+).join_from(Store, _HISTORY, true())
 
 
 def get_order_size(item_count: int) -> OrderSize:
@@ -85,7 +101,7 @@ def calculate_suggestion(
     if median_minutes is not None and sample_count >= MIN_SAMPLE_COUNT:
         # Whole minutes, so that a few seconds over a multiple of 5 do not add a whole step.
         base_minutes, uses_history = max(round(median_minutes), MIN_BASE_MINUTES), True
-    load_minutes = min(preparing_count, MAX_LOAD_MINUTES)
+    load_minutes = _get_load_minutes(preparing_count)
     step_count = math.ceil((base_minutes + load_minutes + busy_minutes) / STEP_MINUTES)
     return PrepSuggestion(
         minutes=min(step_count * STEP_MINUTES, MAX_SUGGESTED_MINUTES),
@@ -106,14 +122,28 @@ async def load_prep_suggestions(
     rows = await session.execute(
         _SELECT_SUGGESTION_INPUTS, {"store_id": store_id, "window_start": now - HISTORY_WINDOW}
     )
-    suggestions = {}
-    for store, preparing_count, size, sample_count, median_minutes in rows:
-        is_busy = store.get_effective_status(now) is StoreStatus.BUSY
-        suggestions[OrderSize(size)] = calculate_suggestion(
-            default_minutes=store.default_prep_minutes,
-            busy_minutes=store.busy_extra_minutes if is_busy else 0,
-            preparing_count=preparing_count,
-            sample_count=sample_count,
-            median_minutes=median_minutes,
+    return {
+        OrderSize(row.size): calculate_suggestion(
+            default_minutes=row.default_prep_minutes,
+            busy_minutes=_get_busy_minutes(row, now),
+            preparing_count=row.preparing_count,
+            sample_count=row.sample_count,
+            median_minutes=row.median_minutes,
         )
-    return suggestions
+        for row in rows
+    }
+
+
+async def load_extra_minutes(session: AsyncSession, store_id: UUID) -> tuple[int, int]:
+    """Return the load minutes and the busy minutes that a suggestion includes now."""
+    row = (await session.execute(_SELECT_WORKLOAD, {"store_id": store_id})).one()
+    return _get_load_minutes(row.preparing_count), _get_busy_minutes(row, get_current_time())
+
+
+def _get_load_minutes(preparing_count: int) -> int:
+    return min(preparing_count, MAX_LOAD_MINUTES)
+
+
+def _get_busy_minutes(workload: Row[*tuple[Any, ...]], now: datetime) -> int:
+    is_busy = resolve_status(workload.status, workload.status_until, now) is StoreStatus.BUSY
+    return int(workload.busy_extra_minutes) if is_busy else 0

@@ -16,7 +16,7 @@ ReviewText = Annotated[Text, Field(max_length=1000)]
 
 class ReviewCreate(Schema):
     rating: Rating
-    comment: ReviewText = ""
+    comment: ReviewText | None = None
 
 
 class ReplyUpdate(Schema):

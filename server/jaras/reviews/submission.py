@@ -26,7 +26,12 @@ async def insert_review(session: AsyncSession, order: Order, content: ReviewCrea
         raise OrderNotCompletedError(f"An order with status {order.status} cannot be reviewed")
     review = await session.scalar(
         insert(Review)
-        .values(store_id=order.store_id, order_id=order.id, **content.model_dump(by_alias=False))
+        .values(
+            store_id=order.store_id,
+            order_id=order.id,
+            rating=content.rating,
+            comment=content.comment or "",
+        )
         .on_conflict_do_nothing(index_elements=[Review.order_id])
         .returning(Review)
     )

@@ -16,6 +16,11 @@ class StoreStatus(StrEnum):
     CLOSED = "closed"
 
 
+def resolve_status(status: StoreStatus, until: datetime | None, instant: datetime) -> StoreStatus:
+    """Return the status in effect at `instant`, given that `status` ends at `until`."""
+    return StoreStatus.OPEN if until is not None and until <= instant else status
+
+
 class Store(Model):
     __tablename__ = "stores"
 
@@ -43,15 +48,15 @@ class Store(Model):
     busy_extra_minutes: Mapped[int] = mapped_column(default=15)
     # Null while automatic rejection is off.
     auto_reject_minutes: Mapped[int | None]
+    # Orders that were already waiting get the full `auto_reject_minutes` from this time.
+    auto_reject_saved_at: Mapped[datetime | None]
     # Null while the store has the default weekly hours that it was created with.
     hours_saved_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
     archived_at: Mapped[datetime | None]
 
     def get_effective_status(self, instant: datetime) -> StoreStatus:
-        if self.status_until is not None and self.status_until <= instant:
-            return StoreStatus.OPEN
-        return self.status
+        return resolve_status(self.status, self.status_until, instant)
 
     def get_effective_status_until(self, instant: datetime) -> datetime | None:
         return None if self.get_effective_status(instant) is StoreStatus.OPEN else self.status_until

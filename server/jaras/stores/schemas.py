@@ -60,6 +60,9 @@ class StoreUpdate(Schema):
     lng: Longitude = OMITTED
     currency: CurrencyCode = OMITTED
     timezone: TimezoneName = OMITTED
+    status: StoreStatus = Field(
+        default=OMITTED, exclude=True, description="A different status applies until changed."
+    )
     pickup_enabled: bool = OMITTED
     pickup_instructions: Annotated[Text, Field(max_length=500)] = OMITTED
     self_delivery_enabled: bool = OMITTED

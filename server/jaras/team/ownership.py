@@ -37,6 +37,8 @@ async def replace_owner(session: AsyncSession, successor: Membership) -> None:
         .values(role=Role.STAFF)
     )
     publish_event(session, AccessChangedEvent(user_id=store.owner_id))
+    # The previous owner knows these codes, and could rejoin with one after a removal.
+    await session.execute(delete(Invite).filter_by(store_id=store.id, used_by=None))
     store.owner_id = successor.user_id
     successor.role = Role.OWNER
     successor.permissions = list(Permission)
@@ -45,9 +47,9 @@ async def replace_owner(session: AsyncSession, successor: Membership) -> None:
 
 
 async def archive_owned_store(session: AsyncSession, owner: Member) -> None:
-    # Placement locks the same counter, so no order arrives between the count and the commit.
-    await session.get_one(OrderCounter, owner.store_id, with_for_update=True)
     store = await lock_owned_store(session, owner)
+    # Placement locks the same counter, so no order arrives between the count and the commit.
+    await session.get_one(OrderCounter, store.id, with_for_update=True)
     open_order_count = await session.scalar(
         select(func.count()).where(Order.store_id == store.id, Order.closed_at.is_(None))
     )

@@ -32,6 +32,7 @@ def upgrade() -> None:
         sa.Column("default_prep_minutes", sa.Integer(), nullable=False),
         sa.Column("busy_extra_minutes", sa.Integer(), nullable=False),
         sa.Column("auto_reject_minutes", sa.Integer(), nullable=True),
+        sa.Column("auto_reject_saved_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("hours_saved_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),

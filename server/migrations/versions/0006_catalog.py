@@ -58,9 +58,11 @@ def upgrade() -> None:
     )
     op.create_table(
         "stock_adjustments",
+        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["product_id"],
             ["products.id"],
@@ -70,10 +72,15 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_stock_adjustments_user_id")
         ),
-        sa.PrimaryKeyConstraint(
-            "product_id", "user_id", "request_id", name=op.f("pk_stock_adjustments")
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_adjustments")),
+        sa.UniqueConstraint(
+            "product_id",
+            "user_id",
+            "request_id",
+            name=op.f("uq_stock_adjustments_product_id_user_id_request_id"),
         ),
     )
+    op.create_index(op.f("ix_stock_adjustments_created_at"), "stock_adjustments", ["created_at"])
 
 
 def downgrade() -> None:

@@ -64,7 +64,10 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_orders_store_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
         sa.UniqueConstraint(
-            "customer_id", "request_id", name=op.f("uq_orders_customer_id_request_id")
+            "customer_id",
+            "request_id",
+            "store_id",
+            name=op.f("uq_orders_customer_id_request_id_store_id"),
         ),
         sa.UniqueConstraint("store_id", "number", name=op.f("uq_orders_store_id_number")),
     )

@@ -60,3 +60,9 @@ def test_update_of_another_field_keeps_the_deadline(owner, product_off_today):
     product = read_json(patch_product(owner, product_off_today, description="Spicy"))
 
     assert get_switch_state(product) == get_switch_state(product_off_today)
+
+
+def test_unchanged_switch_keeps_its_end_time(owner, product_off_today):
+    product = read_json(owner.patch(f"/products/{product_off_today['id']}", **product_off_today))
+
+    assert get_switch_state(product) == get_switch_state(product_off_today)

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from jaras.catalog.jobs import REQUEST_ID_RETENTION, prune_stock_adjustments
 from tests.support.catalog import adjust_stock, create_product, get_product
 from tests.support.client import read_error, read_json
 from tests.support.concurrency import run_concurrently
@@ -61,3 +62,14 @@ def test_adjusted_product_can_be_deleted(owner, product):
     read_json(adjust_stock(owner, product, 1, requestId=str(uuid4())))
 
     assert owner.delete(f"/products/{product['id']}").status_code == 204
+
+
+def test_request_ids_are_pruned_after_their_retention(server, owner, clock):
+    path = f"/products/{create_product(owner, trackStock=True)['id']}/stock-adjustments"
+    for _ in range(2):
+        read_json(owner.post(path, delta=1, requestId=str(uuid4())))
+        clock.shift(REQUEST_ID_RETENTION / 2)
+
+    server.run_job(prune_stock_adjustments)
+
+    assert len(server.execute_sql("SELECT id FROM stock_adjustments")) == 1

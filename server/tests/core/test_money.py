@@ -28,7 +28,7 @@ def test_third_decimal_is_refused(typed):
         parse_amount(typed)
 
 
-@pytest.mark.parametrize("typed", ["", "abc", "NaN", "1e9", "1.2.3", None, True])
+@pytest.mark.parametrize("typed", ["", "abc", "NaN", "1e9", "1.2.3", "١٢٬٥٠", None, True])
 def test_non_number_is_refused(typed):
     with pytest.raises(ValueError, match="decimal amount"):
         parse_amount(typed)

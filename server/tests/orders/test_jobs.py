@@ -3,11 +3,12 @@ from functools import partial
 
 import pytest
 
+from jaras.notifications.alerts import notify_order_reminder
 from jaras.orders.jobs import process_unanswered_orders
 from tests.support.callers import create_staff
 from tests.support.client import read_json
 from tests.support.concurrency import run_concurrently
-from tests.support.orders import advance_order, get_order, get_stock, post_cancellation
+from tests.support.orders import advance_order, get_order, get_stock, place_order, post_cancellation
 
 
 @pytest.fixture
@@ -100,7 +101,7 @@ def test_automatic_rejection_is_off_by_default(owner, order, run_job_at):
 def test_two_workers_reject_once(server, owner, product, order, run_job_at):
     set_auto_reject_minutes(owner, 10)
 
-    run_job_at(10)
+    run_job_at(11)
 
     [event] = get_order(owner, order)["events"]
     assert (event["toStatus"], event["actor"]) == ("rejected", "system")
@@ -122,9 +123,35 @@ def test_changed_setting_applies_to_waiting_orders(
     assert get_order(owner, order)["stage"] == expected_stage
 
 
-def test_order_reports_its_rejection_deadline(owner, order):
+def test_order_reports_its_rejection_deadline(owner, customer):
     set_auto_reject_minutes(owner, 15)
+    order = place_order(customer, owner)
 
     deadline = datetime.fromisoformat(get_order(owner, order)["autoRejectAt"])
 
     assert deadline == datetime.fromisoformat(order["createdAt"]) + timedelta(minutes=15)
+
+
+def test_waiting_order_gets_the_full_period_after_rejection_is_turned_on(owner, order, run_job_at):
+    run_job_at(11)
+    set_auto_reject_minutes(owner, 10)
+
+    run_job_at(20)
+
+    assert get_order(owner, order)["stage"] == "new"
+
+
+def test_failing_order_does_not_block_other_reminders(
+    server, customer, owner, order, run_job_at, monkeypatch
+):
+    async def fail_for_first_order(session, due_order):
+        if str(due_order.id) == order["id"]:
+            raise RuntimeError("injected failure")
+        await notify_order_reminder(session, due_order)
+
+    monkeypatch.setattr("jaras.orders.jobs.notify_order_reminder", fail_for_first_order)
+    place_order(customer, owner)
+
+    run_job_at(11)
+
+    assert list_reminder_counts(server) == [1]

@@ -112,3 +112,10 @@ def test_statement_count_does_not_depend_on_line_count(server, customer, owner):
 )
 def test_invalid_order_is_refused(customer, owner, fields):
     assert read_error(post_order(customer, owner, **fields)) == (422, "invalid_input")
+
+
+def test_request_id_is_scoped_to_the_store(server, customer, owner):
+    request_id = str(uuid4())
+    place_order(customer, create_owner(server), requestId=request_id)
+
+    assert place_order(customer, owner, requestId=request_id)["storeId"] == owner.store_id

@@ -62,3 +62,7 @@ def test_review_is_published_to_the_store(owner, customer, order):
         change = socket.receive_frame("review.updated")
 
     assert change == {"id": review["id"], "storeId": owner.store_id, "orderId": order["id"]}
+
+
+def test_null_comment_is_stored_as_empty(customer, order):
+    assert read_json(post_review(customer, order["id"], comment=None))["comment"] == ""

@@ -99,3 +99,17 @@ def test_update_requires_settings_permission(server, owner):
     staff = create_staff(server, owner, ["orders"])
 
     assert read_error(staff.patch(staff.store_path, name="Al Bait")) == (403, "forbidden")
+
+
+def test_patch_changes_the_status(owner):
+    assert update_store(owner, status="closed")["status"] == "closed"
+
+
+def test_unchanged_status_keeps_its_end_time(owner):
+    store = read_json(owner.put(f"{owner.store_path}/status", status="busy", duration="one_hour"))
+
+    assert update_store(owner, **store) == store
+
+
+def test_five_digit_hotline_is_a_phone_number(owner):
+    assert update_store(owner, phone="١٩٩٩١")["phone"] == "19991"

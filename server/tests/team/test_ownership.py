@@ -8,7 +8,9 @@ from tests.support.client import read_error, read_json
 from tests.support.concurrency import run_concurrently
 from tests.support.orders import complete_order, place_order
 from tests.support.team import (
+    create_invite,
     get_membership_path,
+    list_invites,
     list_own_memberships,
     list_store_memberships,
     redeem_anonymously,
@@ -109,3 +111,11 @@ def test_concurrent_requests_leave_no_access_to_an_archived_store(server, owner,
     )
 
     assert server.execute_sql("SELECT id FROM memberships UNION SELECT id FROM invites") == []
+
+
+def test_transfer_revokes_pending_invites(owner, staff):
+    create_invite(owner, permissions=["finance"])
+
+    read_json(owner.post(get_transfer_path(staff)))
+
+    assert list_invites(staff) == []

@@ -77,3 +77,11 @@ def test_invalid_latitude_is_refused(owner, lat):
     response = owner.get(f"{owner.store_path}/delivery-quote", lat=lat, lng=46.7)
 
     assert read_error(response) == (422, "invalid_input")
+
+
+def test_customer_gets_the_same_quote_as_staff(owner, customer):
+    create_zone(owner, fee="5", minOrder="45")
+
+    response = customer.get(f"/customer{owner.store_path}/delivery-quote", lat=24.7, lng=46.7)
+
+    assert read_json(response) == get_quote(owner)
