@@ -14,11 +14,14 @@ from jaras.core.events import flush_events
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+# Shorter than the pool's, so requests that wait for one store's lock do not starve other stores.
+LOCK_TIMEOUT_SECONDS = 4
 
-_CONNECTION_ERRORS = (
+_TRANSIENT_ERRORS = (
     ConnectionError,
     TimeoutError,
     exc.TimeoutError,
+    asyncpg.LockNotAvailableError,
     # SQLAlchemy does not detect a disconnect while it initializes a new connection.
     asyncpg.InterfaceError,
     asyncpg.PostgresConnectionError,
@@ -70,13 +73,12 @@ class Database:
                 yield session
                 await flush_events(session)
                 await session.commit()
-        except _CONNECTION_ERRORS as error:
+        except _TRANSIENT_ERRORS as error:
             raise ServiceUnavailableError("No database connection is available") from error
         except exc.DBAPIError as error:
-            if error.connection_invalidated or isinstance(
-                error.driver_exception, _CONNECTION_ERRORS
-            ):
-                raise ServiceUnavailableError("The database connection was lost") from error
+            is_transient = isinstance(error.driver_exception, _TRANSIENT_ERRORS)
+            if is_transient or error.connection_invalidated:
+                raise ServiceUnavailableError("The database is busy or unreachable") from error
             raise
 
 
@@ -85,6 +87,7 @@ def _build_server_timeouts(timeout_seconds: float | None) -> dict[str, str]:
     if timeout_seconds is None:
         return {}
     return {
+        "lock_timeout": f"{LOCK_TIMEOUT_SECONDS}s",
         "idle_in_transaction_session_timeout": f"{timeout_seconds}s",
         # Longer than the client's timeout, so it ends only abandoned statements.
         "statement_timeout": f"{2 * timeout_seconds}s",
