@@ -1,11 +1,13 @@
 """Server settings, read from environment variables."""
 
+import sys
 from decimal import Decimal
 from pathlib import Path
 from typing import Annotated, TypeVar
 
 from pydantic import AnyUrl, Field, HttpUrl, SecretStr, UrlConstraints, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from uvicorn.config import STARTUP_FAILURE
 
 SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
 
@@ -43,4 +45,6 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
         return settings_class()
     except ValidationError as error:
         problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        raise SystemExit(f"Invalid settings. {'; '.join(problems)}") from None
+        print(f"Invalid settings. {'; '.join(problems)}", file=sys.stderr)
+        # After any other exit code, uvicorn's supervisor restarts the worker indefinitely.
+        raise SystemExit(STARTUP_FAILURE) from None
