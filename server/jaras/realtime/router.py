@@ -14,6 +14,7 @@ from jaras.realtime.hub import Hub
 
 MAX_FRAME_BYTES = 16 * 1024
 CLOSE_TIMEOUT_SECONDS = 5
+REAUTHORIZATION_INTERVAL_SECONDS = 3600
 _CLOSE_REASONS = {CloseCode.FRAME_TOO_LARGE: f"The size limit is {MAX_FRAME_BYTES} bytes"}
 
 router = APIRouter()
@@ -44,7 +45,7 @@ async def _serve_connection(
         async with asyncio.TaskGroup() as tasks:
             receiver = tasks.create_task(_receive_frames(context, websocket, connection))
             sender = tasks.create_task(_send_frames(websocket, connection))
-            close_code = await connection.close_code
+            close_code = await _wait_for_close(context, hub, connection)
             receiver.cancel()
             sender.cancel()
     finally:
@@ -54,6 +55,18 @@ async def _serve_connection(
         with suppress(WebSocketDisconnect, TimeoutError):
             async with asyncio.timeout(CLOSE_TIMEOUT_SECONDS):
                 await websocket.close(close_code, _CLOSE_REASONS.get(close_code))
+
+
+async def _wait_for_close(context: ServerContext, hub: Hub, connection: Connection) -> CloseCode:
+    """Reauthorize at intervals, which extends an active session and detects an expired token."""
+    while True:
+        await asyncio.wait([connection.close_code], timeout=REAUTHORIZATION_INTERVAL_SECONDS)
+        if connection.close_code.done():
+            return connection.close_code.result()
+        try:
+            await reauthorize_connection(context, hub, connection)
+        except ServiceUnavailableError:
+            return CloseCode.TRY_AGAIN
 
 
 async def _receive_frames(

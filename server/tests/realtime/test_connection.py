@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 from websockets.exceptions import ConnectionClosed, InvalidStatus
 
@@ -43,6 +45,32 @@ def test_sign_out_closes_the_socket(owner):
         owner.post("/auth/logout")
 
         assert receive_close_code(socket) == 4401
+
+
+@pytest.fixture
+def frequent_reauthorization(monkeypatch):
+    monkeypatch.setattr("jaras.realtime.router.REAUTHORIZATION_INTERVAL_SECONDS", 0.05)
+
+
+@pytest.mark.usefixtures("frequent_reauthorization")
+@pytest.mark.parametrize("caller_name", ["owner", "customer"])
+def test_expired_token_closes_the_socket(request, clock, caller_name):
+    with request.getfixturevalue(caller_name).open_socket() as socket:
+        clock.shift(timedelta(days=31))
+
+        assert receive_close_code(socket) == 4401
+
+
+@pytest.mark.usefixtures("frequent_reauthorization")
+def test_open_socket_extends_its_session(server, owner, clock, initial_time):
+    query = "SELECT id FROM user_sessions WHERE expires_at > :expiry"
+
+    with owner.open_socket():
+        clock.shift(timedelta(days=29))
+
+        assert wait_until(
+            lambda: server.execute_sql(query, expiry=initial_time + timedelta(days=58))
+        )
 
 
 def test_new_membership_is_announced(owner):
