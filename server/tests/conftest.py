@@ -7,11 +7,11 @@ from hypothesis import settings as hypothesis_settings
 
 from jaras.core.settings import Settings
 from jaras.main import create_app
-from jaras.metadata import METADATA
 from tests.support.callers import create_customer, create_owner
 from tests.support.database import create_scratch_database
 from tests.support.senders import RecordingMailSender, RecordingPushSender
 from tests.support.server import run_server
+from tests.support.tables import clear_tables
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -42,17 +42,22 @@ def shared_server(tmp_path_factory):
 @pytest.fixture
 def server(shared_server):
     """The running server with empty tables. Jobs run only through `server.run_job`."""
-    deletions = "".join(f"DELETE FROM {table.name};" for table in reversed(METADATA.sorted_tables))
-    shared_server.execute_sql(f"DO $$ BEGIN {deletions} END $$")
+    clear_tables(shared_server)
     shared_server.context.mail_sender.mails.clear()
     shared_server.context.push_sender.messages.clear()
     return shared_server
 
 
+@pytest.fixture(scope="session")
+def initial_time():
+    """Monday 2027-01-11 at 12:00 in Riyadh."""
+    return datetime(2027, 1, 11, 9, tzinfo=UTC)
+
+
 @pytest.fixture(autouse=True)
-def clock():
-    """Starts each test on Monday 2027-01-11 at 12:00 in Riyadh. Time keeps running."""
-    with time_machine.travel(datetime(2027, 1, 11, 9, tzinfo=UTC)) as traveller:
+def clock(initial_time):
+    """Starts each test at `initial_time`. Time keeps running."""
+    with time_machine.travel(initial_time) as traveller:
         yield traveller
 
 

@@ -16,7 +16,7 @@ from tests.support.concurrency import wait_until
 
 
 class RunningServer:
-    def __init__(self, app, loop, http):
+    def __init__(self, app, loop, http, request_tasks):
         self.app = app
         self.context = app.state.context
         self.http = http
@@ -25,6 +25,11 @@ class RunningServer:
             http, self.context.settings.marketplace_api_key.get_secret_value()
         )
         self._loop = loop
+        self._request_tasks = request_tasks
+
+    def wait_until_idle(self):
+        """Wait for all requests to end, including the background tasks after their responses."""
+        wait_until(lambda: not self._request_tasks)
 
     def run_job(self, job_function):
         """Run `job_function(context)` on the server's event loop and return its result."""
@@ -82,7 +87,7 @@ def run_server(app):
     try:
         wait_until(lambda: server.started)
         with httpx.Client(base_url=base_url, timeout=60, trust_env=False) as http:
-            yield RunningServer(app, loop, http)
+            yield RunningServer(app, loop, http, server.server_state.tasks)
     finally:
         server.should_exit = True
         thread.join()
