@@ -11,7 +11,7 @@ from jaras.catalog.events import publish_categories_changed
 from jaras.catalog.models import UNCATEGORISED_SORT_ORDER, Category, Product
 from jaras.catalog.schemas import MAX_CATEGORIES, CategoryPage, CategoryRead
 from jaras.core.errors import InvalidInputError, LimitExceededError, NotFoundError
-from jaras.core.pagination import PageQuery, fetch_page
+from jaras.core.pagination import PageQuery, Paginator
 from jaras.stores.locking import lock_store
 
 _SELECT_CATEGORIES = select(
@@ -24,7 +24,7 @@ async def load_category_page(
     session: AsyncSession, store_id: UUID, query: PageQuery
 ) -> CategoryPage:
     statement = _SELECT_CATEGORIES.where(Category.store_id == store_id)
-    rows, next_cursor = await fetch_page(session, statement, query, [Category.sort_order])
+    rows, next_cursor = await Paginator(statement, [Category.sort_order]).fetch_page(session, query)
     return CategoryPage.model_validate({"items": rows, "next_cursor": next_cursor})
 
 

@@ -1,8 +1,10 @@
 """The product lists of staff and customers, and the counts of their filters."""
 
+import re
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy import ARRAY, ColumnElement, Text, all_, and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.auth.principals import Member
@@ -18,33 +20,41 @@ from jaras.catalog.schemas import (
 )
 from jaras.catalog.serialization import RESPONSE_COLUMNS, add_computed_fields
 from jaras.core.clock import get_current_time, get_local_date
-from jaras.core.pagination import fetch_page
+from jaras.core.pagination import Paginator
 from jaras.core.rows import convert_rows
 from jaras.core.text import create_search_key
 from jaras.stores.models import Store
 
 _SORT_KEY = (Product.category_sort_order, Product.search_key, Product.id)
-_SELECT_PRODUCTS = select(*RESPONSE_COLUMNS)
-_SELECT_CUSTOMER_PRODUCTS = _SELECT_PRODUCTS.add_columns(
-    Category.name.label("category_name")
-).outerjoin_from(Product, Category)
+_SELECT_PRODUCTS = select(*RESPONSE_COLUMNS).where(
+    Product.store_id == bindparam("store_id"),
+    Product.search_key.like(all_(bindparam("word_patterns", type_=ARRAY(Text)))),
+)
+_STAFF_PAGINATOR = Paginator(_SELECT_PRODUCTS, _SORT_KEY)
+_CUSTOMER_PAGINATOR = Paginator(
+    _SELECT_PRODUCTS.add_columns(Category.name.label("category_name")).outerjoin_from(
+        Product, Category
+    ),
+    _SORT_KEY,
+)
+_LIKE_WILDCARD = re.compile(r"[\\%_]")
 
 
 async def load_product_page(
     session: AsyncSession, member: Member, query: ProductListQuery
 ) -> ProductPage:
-    statement = _SELECT_PRODUCTS.where(Product.store_id == member.store_id)
+    paginator = _STAFF_PAGINATOR
     if query.filter is not None:
-        statement = statement.where(_create_filter_condition(query.filter, member.store_timezone))
-    page = await _fetch_products(session, statement, query, member.store_timezone)
+        condition = _create_filter_condition(query.filter, member.store_timezone)
+        paginator = Paginator(_SELECT_PRODUCTS.where(condition), _SORT_KEY)
+    page = await _fetch_products(session, paginator, query, member.store_id, member.store_timezone)
     return ProductPage.model_validate(page)
 
 
 async def load_customer_product_page(
     session: AsyncSession, store: Store, query: ProductSearchQuery
 ) -> CustomerProductPage:
-    statement = _SELECT_CUSTOMER_PRODUCTS.where(Product.store_id == store.id)
-    page = await _fetch_products(session, statement, query, store.timezone)
+    page = await _fetch_products(session, _CUSTOMER_PAGINATOR, query, store.id, store.timezone)
     return CustomerProductPage.model_validate(page)
 
 
@@ -65,14 +75,16 @@ async def count_products(session: AsyncSession, member: Member) -> ProductCounts
 
 async def _fetch_products(
     session: AsyncSession,
-    statement: Select[*tuple[Any, ...]],
+    paginator: Paginator,
     query: ProductSearchQuery,
+    store_id: UUID,
     timezone: str,
 ) -> dict[str, Any]:
     """Return a page of the products whose name contains every word of `query.search`."""
-    for word in set(create_search_key(query.search).split()):
-        statement = statement.where(func.strpos(Product.search_key, word) > 0)
-    rows, next_cursor = await fetch_page(session, statement, query, _SORT_KEY)
+    words = _LIKE_WILDCARD.sub(r"\\\g<0>", create_search_key(query.search)).split()
+    rows, next_cursor = await paginator.fetch_page(
+        session, query, store_id=store_id, word_patterns=[f"%{word}%" for word in set(words)]
+    )
     now = get_current_time()
     local_date = get_local_date(now, timezone)
     items = [add_computed_fields(row, now, local_date) for row in convert_rows(rows)]

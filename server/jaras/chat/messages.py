@@ -21,7 +21,7 @@ from jaras.chat.schemas import (
 from jaras.core.clock import get_current_time
 from jaras.core.errors import NotFoundError
 from jaras.core.events import publish_frame
-from jaras.core.pagination import PageQuery, fetch_page
+from jaras.core.pagination import PageQuery, Paginator
 from jaras.media.models import MediaPurpose
 from jaras.media.references import require_uploads
 from jaras.notifications.alerts import notify_customer_message, resolve_message_alerts
@@ -45,7 +45,8 @@ async def load_message_page(
     session: AsyncSession, reader: Participant, query: PageQuery
 ) -> MessagePage:
     statement = select(Message).where(Message.order_id == reader.order.id)
-    rows, cursor = await fetch_page(session, statement, query, [Message.sequence], descending=True)
+    paginator = Paginator(statement, [Message.sequence], descending=True)
+    rows, cursor = await paginator.fetch_page(session, query)
     return MessagePage(
         items=[serialize_message(row.Message, reader.order, reader.side) for row in reversed(rows)],
         next_cursor=cursor,

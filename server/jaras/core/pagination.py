@@ -8,7 +8,7 @@ from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, literal, tuple_
+from sqlalchemy import ColumnElement, Row, Select, bindparam, literal, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -42,33 +42,40 @@ class Page(Schema, Generic[ItemT]):
     next_cursor: str | None = None
 
 
-async def fetch_page(
-    session: AsyncSession,
-    statement: Select[*tuple[Any, ...]],
-    query: PageQuery,
-    sort_key: SortKey,
-    *,
-    descending: bool = False,
-) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
-    """Return one page of the rows of `statement` and the cursor of the next page.
+class Paginator:
+    """Reads `statement` page by page. The columns of `sort_key` must be non-null and unique.
 
-    The columns of `sort_key` must be non-null and unique together.
+    A frequent list keeps one instance and binds `parameters`, which saves building its SQL again.
     """
-    if query.cursor is not None:
-        columns, values = tuple_(*sort_key), tuple_(*_decode_cursor(query.cursor, sort_key))
-        statement = statement.where(columns < values if descending else columns > values)
-    statement = (
-        statement.add_columns(
-            *(column.label(f"sort_key_{index}") for index, column in enumerate(sort_key))
+
+    def __init__(
+        self, statement: Select[*tuple[Any, ...]], sort_key: SortKey, *, descending: bool = False
+    ) -> None:
+        self._sort_key = sort_key
+        self._descending = descending
+        self._statement = (
+            statement.add_columns(
+                *(column.label(f"sort_key_{index}") for index, column in enumerate(sort_key))
+            )
+            .order_by(*(column.desc() if descending else column for column in sort_key))
+            .limit(bindparam("row_limit"))
         )
-        .order_by(*(column.desc() if descending else column for column in sort_key))
-        .limit(query.limit + 1)
-    )
-    rows = (await session.execute(statement)).all()
-    if len(rows) <= query.limit:
-        return rows, None
-    last_values = rows[query.limit - 1][-len(sort_key) :]
-    return rows[: query.limit], urlsafe_b64encode(to_json(last_values)).decode()
+
+    async def fetch_page(
+        self, session: AsyncSession, query: PageQuery, **parameters: object
+    ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+        """Return one page of rows and the cursor of the next page."""
+        statement = self._statement
+        if query.cursor is not None:
+            columns = tuple_(*self._sort_key)
+            values = tuple_(*_decode_cursor(query.cursor, self._sort_key))
+            statement = statement.where(columns < values if self._descending else columns > values)
+        result = await session.execute(statement, {"row_limit": query.limit + 1, **parameters})
+        rows = result.all()
+        if len(rows) <= query.limit:
+            return rows, None
+        last_values = rows[query.limit - 1][-len(self._sort_key) :]
+        return rows[: query.limit], urlsafe_b64encode(to_json(last_values)).decode()
 
 
 def _decode_cursor(cursor: str, sort_key: SortKey) -> list[ColumnElement[Any]]:

@@ -6,7 +6,7 @@ from sqlalchemy import Select, Text, select, type_coerce
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.auth.principals import Member
-from jaras.core.pagination import SortKey, fetch_page
+from jaras.core.pagination import Paginator, SortKey
 from jaras.finance.models import LedgerEntry
 from jaras.finance.months import Month
 from jaras.finance.schemas import LedgerEntryPage, LedgerQuery
@@ -40,7 +40,6 @@ async def load_entry_page(
     session: AsyncSession, member: Member, query: LedgerQuery
 ) -> LedgerEntryPage:
     month = Month.from_iso_format(query.month) if query.month else None
-    rows, next_cursor = await fetch_page(
-        session, select_entries(member, month), query, _SORT_KEY, descending=True
-    )
+    paginator = Paginator(select_entries(member, month), _SORT_KEY, descending=True)
+    rows, next_cursor = await paginator.fetch_page(session, query)
     return LedgerEntryPage.model_validate({"items": rows, "next_cursor": next_cursor})

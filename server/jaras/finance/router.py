@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from jaras.auth.dependencies import CurrentUser, FinanceMember, StoreMember, require_marketplace_key
 from jaras.core.context import Context, DatabaseSession
-from jaras.core.pagination import PageQuery, fetch_page
+from jaras.core.pagination import PageQuery, Paginator
 from jaras.core.permissions import Permission
 from jaras.finance.balances import load_balance
 from jaras.finance.dependencies import AuthorizedInvoice, StatementMonth
@@ -87,9 +87,8 @@ async def list_invoices(
 ) -> InvoicePage:
     """List commission invoices, newest period first."""
     invoices = select(Invoice).where(Invoice.store_id == member.store_id)
-    rows, next_cursor = await fetch_page(
-        session, invoices, query, [Invoice.period_start], descending=True
-    )
+    paginator = Paginator(invoices, [Invoice.period_start], descending=True)
+    rows, next_cursor = await paginator.fetch_page(session, query)
     return InvoicePage.model_validate(
         {"items": [row.Invoice for row in rows], "next_cursor": next_cursor}
     )

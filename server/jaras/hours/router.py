@@ -7,7 +7,7 @@ from sqlalchemy import select
 from jaras.auth.dependencies import SettingsMember, StoreMember
 from jaras.core.clock import get_current_time
 from jaras.core.context import DatabaseSession
-from jaras.core.pagination import PageQuery, fetch_page
+from jaras.core.pagination import PageQuery, Paginator
 from jaras.hours.availability import calculate_availability, find_next_business_day_start
 from jaras.hours.dependencies import LockedSpecialHours
 from jaras.hours.models import SpecialHours
@@ -78,7 +78,7 @@ async def list_special_hours(
     is_unexpired = await load_unexpired_condition(session, member.store_id, member.store_timezone)
     statement = select(SpecialHours).where(SpecialHours.store_id == member.store_id, is_unexpired)
     sort_key = (SpecialHours.start_date, SpecialHours.created_at, SpecialHours.id)
-    rows, cursor = await fetch_page(session, statement, query, sort_key)
+    rows, cursor = await Paginator(statement, sort_key).fetch_page(session, query)
     items = [SpecialHoursRead.model_validate(row[0]) for row in rows]
     return SpecialHoursPage(items=items, next_cursor=cursor)
 

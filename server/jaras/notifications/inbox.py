@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from jaras.auth.principals import Member
 from jaras.core.events import Audience, publish_frame
 from jaras.core.language import Language
-from jaras.core.pagination import PageQuery, fetch_page
+from jaras.core.pagination import PageQuery, Paginator
 from jaras.notifications.kinds import list_permitted_kinds
 from jaras.notifications.models import Notification
 from jaras.notifications.push_queue import CURRENT_TIME
@@ -21,7 +21,8 @@ async def load_notification_page(
 ) -> NotificationPage:
     statement = select(Notification.__table__).where(_build_member_filter(member))
     sort_key = [Notification.created_at, Notification.id]
-    rows, next_cursor = await fetch_page(session, statement, query, sort_key, descending=True)
+    paginator = Paginator(statement, sort_key, descending=True)
+    rows, next_cursor = await paginator.fetch_page(session, query)
     items = [render_notification(row, language) for row in rows]
     return NotificationPage(items=items, next_cursor=next_cursor)
 

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.auth.principals import Member, UserPrincipal
 from jaras.core.clock import get_current_time, get_day_start, get_local_date
-from jaras.core.pagination import PageQuery, SortKey, fetch_page
+from jaras.core.pagination import PageQuery, Paginator, SortKey
 from jaras.core.permissions import Permission
 from jaras.core.text import create_search_key
 from jaras.orders.models import Order, OrderStatus
@@ -56,16 +56,25 @@ _SELECT_COUNTS = select(
 ).where(Order.store_id == bindparam("store_id"), _IS_OPEN)
 
 
-async def load_order_page(session: AsyncSession, store_id: UUID, query: OrderQuery) -> OrderPage:
-    tab = _TAB_DEFINITIONS[query.tab]
-    statement = SELECT_ORDERS.where(Order.store_id == store_id, tab.condition)
-    if query.outcome:
-        statement = statement.where(_IS_CLOSED, Order.status == OrderStatus(query.outcome))
-    if search_key := create_search_key(query.search):
-        statement = statement.where(_create_search_condition(search_key))
-    rows, next_cursor = await fetch_page(
-        session, statement, query, tab.sort_key, descending=tab.descending
+def _create_paginator(tab: OrderTab | None, *filters: ColumnElement[bool]) -> Paginator:
+    definition = _TAB_DEFINITIONS[tab]
+    statement = SELECT_ORDERS.where(
+        Order.store_id == bindparam("store_id"), definition.condition, *filters
     )
+    return Paginator(statement, definition.sort_key, descending=definition.descending)
+
+
+_PAGINATORS = {tab: _create_paginator(tab) for tab in _TAB_DEFINITIONS}
+
+
+async def load_order_page(session: AsyncSession, store_id: UUID, query: OrderQuery) -> OrderPage:
+    filters: list[ColumnElement[bool]] = []
+    if query.outcome:
+        filters.append(_IS_CLOSED & (Order.status == OrderStatus(query.outcome)))
+    if search_key := create_search_key(query.search):
+        filters.append(_create_search_condition(search_key))
+    paginator = _create_paginator(query.tab, *filters) if filters else _PAGINATORS[query.tab]
+    rows, next_cursor = await paginator.fetch_page(session, query, store_id=store_id)
     items = await build_staff_fields(session, store_id, rows)
     return OrderPage.model_validate({"items": items, "next_cursor": next_cursor})
 
@@ -92,7 +101,8 @@ async def load_unanswered_orders(
         .join_from(Order, Store)
         .where(Order.store_id.in_(store_ids), _IS_NEW)
     )
-    rows, next_cursor = await fetch_page(session, statement, query, [Order.created_at, Order.id])
+    paginator = Paginator(statement, [Order.created_at, Order.id])
+    rows, next_cursor = await paginator.fetch_page(session, query)
     return UnansweredOrderPage.model_validate({"items": rows, "next_cursor": next_cursor})
 
 

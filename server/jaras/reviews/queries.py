@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.core.errors import NotFoundError
-from jaras.core.pagination import fetch_page
+from jaras.core.pagination import Paginator
 from jaras.orders.models import Order
 from jaras.reviews.models import RatingCounter, Review
 from jaras.reviews.schemas import (
@@ -37,7 +37,7 @@ async def load_review_page(session: AsyncSession, store_id: UUID, query: ReviewQ
     if query.awaiting_reply:
         statement = statement.where(Review.reply.is_(None))
     sort_key = (Review.created_at, Review.id)
-    rows, cursor = await fetch_page(session, statement, query, sort_key, descending=True)
+    rows, cursor = await Paginator(statement, sort_key, descending=True).fetch_page(session, query)
     return ReviewPage.model_validate({"items": rows, "next_cursor": cursor})
 
 

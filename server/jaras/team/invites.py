@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from jaras.auth.principals import Member
 from jaras.core.clock import get_current_time
 from jaras.core.errors import LimitExceededError
-from jaras.core.pagination import PageQuery, fetch_page
+from jaras.core.pagination import PageQuery, Paginator
 from jaras.team.errors import InvalidInviteError, InviteUsedError
 from jaras.team.models import Invite
 from jaras.team.ownership import lock_owned_store
@@ -58,9 +58,8 @@ async def insert_invite(session: AsyncSession, owner: Member, details: InviteCre
 
 async def load_invite_page(session: AsyncSession, store_id: UUID, query: PageQuery) -> InvitePage:
     statement = select(Invite.__table__).where(_build_pending_filter(store_id))
-    rows, next_cursor = await fetch_page(
-        session, statement, query, [Invite.created_at, Invite.id], descending=True
-    )
+    paginator = Paginator(statement, [Invite.created_at, Invite.id], descending=True)
+    rows, next_cursor = await paginator.fetch_page(session, query)
     return InvitePage.model_validate({"items": rows, "next_cursor": next_cursor})
 
 

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.auth.models import User
 from jaras.core.events import AccessChangedEvent, Audience, publish_event, publish_frame
-from jaras.core.pagination import PageQuery, fetch_page
+from jaras.core.pagination import PageQuery, Paginator
 from jaras.core.permissions import Permission, Role
 from jaras.stores.models import Store
 from jaras.team.errors import AlreadyMemberError, OwnerMembershipError
@@ -25,7 +25,7 @@ async def load_membership_page(
 ) -> MembershipPage:
     statement = _SELECT_MEMBERSHIPS.where(Membership.store_id == store_id)
     sort_key = [Membership.created_at, Membership.id]
-    rows, next_cursor = await fetch_page(session, statement, query, sort_key)
+    rows, next_cursor = await Paginator(statement, sort_key).fetch_page(session, query)
     return MembershipPage.model_validate({"items": rows, "next_cursor": next_cursor})
 
 

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from jaras.auth.dependencies import SettingsMember
 from jaras.core.context import DatabaseSession
-from jaras.core.pagination import PageQuery, fetch_page
+from jaras.core.pagination import PageQuery, Paginator
 from jaras.core.schemas import apply_changes
 from jaras.stores.dependencies import PublicStore
 from jaras.stores.events import publish_store_updated
@@ -35,7 +35,7 @@ async def list_zones(
     """List the zones, oldest first."""
     statement = select(DeliveryZone).where(DeliveryZone.store_id == member.store_id)
     sort_key = (DeliveryZone.created_at, DeliveryZone.id)
-    rows, cursor = await fetch_page(session, statement, query, sort_key)
+    rows, cursor = await Paginator(statement, sort_key).fetch_page(session, query)
     return ZonePage(items=[ZoneRead.model_validate(row[0]) for row in rows], next_cursor=cursor)
 
 
