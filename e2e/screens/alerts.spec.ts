@@ -1,92 +1,83 @@
 import * as api from '@jaras/api-client';
 import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
-
-import type { AlertPermission } from '@/adapters/push';
 
 import { PREVIEW_STORAGE_KEYS } from '../../dev/preview/storageKeys';
-import { createCustomer, createOwner, marketplaceRequest, submitOrder } from '../support/actors';
-import { expectAlarm } from '../support/alerts';
+import { createCustomer, createOwner, submitOrder } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
 import { createConversation } from '../support/chat';
+import { recordLedgerEntry } from '../support/finance';
 import { expect, test } from '../support/fixtures';
 import { submitReview } from '../support/reviews';
 
-async function reloadWithPermission(page: Page, permission: AlertPermission, path: string) {
-  const entries = { [PREVIEW_STORAGE_KEYS.alertPermission]: permission };
-  await page.evaluate((values) => void Object.assign(localStorage, values), entries);
-  await page.goto(path);
+async function reloadWithPermission(page: Page, permission: 'undetermined' | 'denied') {
+  await page.evaluate((entries) => Object.assign(localStorage, entries), {
+    [PREVIEW_STORAGE_KEYS.alertPermission]: permission,
+  });
+  await page.reload();
 }
 
-test('notifications', async ({ openApp, context, language, t }) => {
-  const { owner, customer, sendAsCustomer } = await createConversation('Abdulrahman-Abdulaziz Ali');
-  await api.updateAccount({ language }, owner.request);
-  const payout = { type: 'payout', amount: '-128450.75', requestId: randomUUID() } as const;
-  await api.createLedgerEntry(owner.storeId, payout, marketplaceRequest);
-  await submitReview(owner, { rating: 5, comment: 'ألذ شاورما في الرياض، والتوصيل سريع.' });
-  await api.cancelCustomerOrder((await submitOrder(customer, owner)).id, customer.request);
-  const page = await openApp(owner, '/notifications');
-  await expect(page.getByText(t('alerts.inbox.unreadCount', { count: 4 }))).toBeVisible();
-
-  await sendAsCustomer(
-    'Please leave out the pickles, and call when you reach the gate. '.repeat(3),
+test('notifications of every type', async ({ openApp, context, language, t }) => {
+  const { owner, customer, sendAsCustomer } = await createConversation(
+    'Abdulrahman-Abdulaziz-Abdullatif Hassan',
   );
-  await expect(page.getByText(t('alerts.inbox.unreadCount', { count: 5 }))).toBeVisible();
-  await captureScreen(page, 'notifications');
+  await api.updateAccount({ language }, owner.request);
+  await submitReview(owner, { rating: 2, comment: 'وصل الطلب باردًا.' }, 'نورة');
+  await recordLedgerEntry(owner, 'adjustment', '200000.00');
+  await recordLedgerEntry(owner, 'payout', '-123456.78');
+  await api.markAllNotificationsRead(owner.storeId, owner.request);
+  await api.cancelCustomerOrder((await submitOrder(customer, owner)).id, customer.request);
+  await submitOrder(await createCustomer('خالد'), owner);
+  const page = await openApp(owner, '/reviews');
+  await expect(page.getByText(t('alerts.banner.newOrders', { count: 2 }))).toBeVisible();
+
+  await sendAsCustomer('Please make sure there is no sesame in either wrap. '.repeat(4));
+  await expect(page.getByText(t('alerts.inbox.view'), { exact: true })).toBeVisible();
+  await captureScreen(page, 'alerts-banner');
+
+  await page.getByRole('button', { name: t('alerts.banner.mute') }).click();
+  await page.getByRole('button', { name: t('alerts.inbox.title') }).click();
+  await page.reload();
+  await expect(page.getByText(t('alerts.inbox.markAllRead'))).toBeVisible();
+  await captureScreen(page, 'alerts-inbox');
 
   await context.setOffline(true);
-  await captureScreen(page, 'notifications-offline');
+  await page.getByText(t('alerts.inbox.markAllRead')).hover({ force: true });
+  await page.mouse.wheel(0, 2000);
+  await captureScreen(page, 'alerts-inbox-offline');
 });
 
-test('no notifications', async ({ openApp, page, t }) => {
-  await page.route('**/stores/*/notifications', (route) => route.fulfill({ status: 503 }));
+test('notifications after an error, and empty', async ({ openApp, page, t }) => {
+  await page.route('**/stores/*/notifications*', (route) => route.fulfill({ status: 503 }));
   await openApp(await createOwner(), '/notifications');
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
-  await captureScreen(page, 'notifications-error');
+  await captureScreen(page, 'alerts-inbox-error');
 
   await page.unrouteAll();
+  await page.getByRole('button', { name: t('common.retry') }).click();
   await expect(page.getByText(t('alerts.inbox.emptyTitle'))).toBeVisible();
-  await captureScreen(page, 'notifications-empty');
+  await captureScreen(page, 'alerts-inbox-empty');
 });
 
-test('new-order banner and permission notices', async ({ openApp, t }) => {
-  const [owner, customer] = await Promise.all([createOwner(), createCustomer()]);
-  const otherOwner = await createOwner({ name: 'Al Nakheel Speciality Coffee and Bakery' });
-  const invite = await api.createInvite(
-    otherOwner.storeId,
-    { permissions: ['orders'] },
-    otherOwner.request,
-  );
-  await api.redeemInvite({ code: invite.code }, owner.request);
-  await submitOrder(customer, otherOwner);
+test('the notification permission on Orders', async ({ openApp, t }) => {
+  const owner = await createOwner();
+  await submitOrder(await createCustomer(), owner);
   const page = await openApp(owner);
-  await reloadWithPermission(page, 'undetermined', '/');
-  await expectAlarm(page, true);
-  await captureScreen(page, 'alerts-other-store');
 
-  await submitOrder(customer, owner);
-  await reloadWithPermission(page, 'denied', '/');
-  await page.getByRole('button', { name: t('alerts.banner.mute'), exact: true }).click();
-  await captureScreen(page, 'alerts-muted');
+  for (const permission of ['undetermined', 'denied'] as const) {
+    await reloadWithPermission(page, permission);
+    await expect(page.getByText(t(`alerts.permission.${permission}.title`))).toBeVisible();
+    await expect(page.getByText(t('orders.actions.reject'))).toBeVisible();
+    await captureScreen(page, `alerts-permission-${permission}`);
+  }
 });
 
 test('alert check', async ({ openApp, context, t }) => {
   const page = await openApp(await createOwner(), '/account/alerts');
   await expect(page.getByText(t('alerts.check.connection.live.detail'))).toBeVisible();
-  await expect(page.getByText(t('alerts.check.push.noGateway.detail'))).toBeVisible();
-  await captureScreen(page, 'alert-check');
+  await captureScreen(page, 'alerts-check');
 
-  await page.route('**/me/push-status', (route) => route.fulfill({ status: 503 }));
-  await reloadWithPermission(page, 'denied', '/account/alerts');
-  await expect(page.getByText(t('alerts.check.push.unknown.detail'))).toBeVisible();
+  await reloadWithPermission(page, 'denied');
+  await expect(page.getByText(t('alerts.check.push.title'))).toBeVisible();
   await context.setOffline(true);
-  await captureScreen(page, 'alert-check-failing');
-});
-
-test('error screen', async ({ openApp, page, t }) => {
-  await page.addInitScript(() => Object.assign(window, { reportError: console.info }));
-  await page.route('**/me', (route) => route.fulfill({ json: { memberships: 'malformed' } }));
-  await openApp(await createOwner());
-  await expect(page.getByText(t('alerts.crash.title'))).toBeVisible();
-  await captureScreen(page, 'crash');
+  await captureScreen(page, 'alerts-check-offline');
 });

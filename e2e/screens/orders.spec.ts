@@ -1,46 +1,16 @@
 import * as api from '@jaras/api-client';
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
-import {
-  addProduct,
-  createCustomer,
-  createOwner,
-  signInDemoOwner,
-  submitOrder,
-} from '../support/actors';
+import { createOwner, signInDemoOwner } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { acceptOrder, enableDelivery } from '../support/orders';
+import { acceptOrder, createLongOrder } from '../support/orders';
 
 const CARD_TITLE = /#\d+\W* · /;
 
 function clickFirstButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).first().click();
-}
-
-/** A large delivery order with long names and notes in both scripts. */
-async function createLongOrder() {
-  const owner = await createOwner({ name: 'Al Baraka Traditional Kitchen and Bakery' });
-  await api.updateStore(owner.storeId, { autoRejectMinutes: 10 }, owner.request);
-  const platter = await addProduct(owner, {
-    name: 'Family mixed grill platter with saffron rice',
-    price: '1039.24',
-    discountType: 'percent',
-    discountValue: '10',
-    trackStock: true,
-    stockQty: 20,
-  });
-  const kunafa = await addProduct(owner, { name: 'كنافة نابلسية بالجبن والفستق الحلبي' });
-  const order = await submitOrder(await createCustomer('Abdulrahman-Muhammad Ali'), owner, {
-    ...(await enableDelivery(owner)),
-    addressText: 'حي العليا، شارع الأمير محمد بن عبدالعزيز، مبنى 12، الدور الثالث',
-    notes: 'Please call from the gate, the bell is broken.',
-    items: [
-      { productId: platter.id, qty: 12, note: 'No sesame, allergy' },
-      { productId: kunafa.id, qty: 2, note: 'القطر على جنب' },
-    ],
-  });
-  return { owner, order, platter };
 }
 
 test('order tabs of a busy store', async ({ openApp, t }) => {
@@ -136,4 +106,30 @@ test('order detail', async ({ openApp, t }) => {
   await cancelButton.click();
   await page.getByText(t('orders.stages.cancelled'), { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'order-cancelled');
+});
+
+test('orders that are late and due soon', async ({ openApp, page, t }) => {
+  await page.route(/\/orders\?.*tab=open/, async (route) => {
+    const response = await route.fetch();
+    const json: api.OrderPage = await response.json();
+    const [lateOrder, dueOrder] = json.items.filter(({ stage }) => stage === 'preparing');
+    lateOrder.readyBy = new Date(Date.now() - 11 * 60_000).toISOString();
+    dueOrder.readyBy = new Date(Date.now() + 2 * 60_000).toISOString();
+    await route.fulfill({ response, json });
+  });
+  await openApp(await signInDemoOwner());
+  await page.getByRole('tab', { name: t('orders.stages.preparing') }).click();
+  await expect(page.getByText(CARD_TITLE).first()).toBeVisible();
+  await captureScreen(page, 'orders-late');
+
+  await clickFirstButton(page, CARD_TITLE);
+  await captureScreen(page, 'order-late');
+  await clickFirstButton(page, t('orderDetail.changeTime.title'));
+  await captureScreen(page, 'order-late-change-time');
+});
+
+test('an order that fails to load', async ({ openApp, t }) => {
+  const page = await openApp(await createOwner(), `/orders/${randomUUID()}`);
+  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await captureScreen(page, 'order-error');
 });

@@ -8,6 +8,7 @@ import { getAdapters } from '@/adapters';
 /** Several users can share a phone, so everything in the outbox names its author. */
 export interface ConversationKey {
   userId: string;
+  storeId: string;
   orderId: string;
 }
 
@@ -78,12 +79,11 @@ export function countUnsentMessages(userId: string): number {
   return messages.filter((message) => message.userId === userId).length;
 }
 
-/** Deletes the queued messages and drafts of `userId`, with their photos. */
-export function discardUnsentMessages(userId: string): void {
+/** Deletes the queued messages, drafts and photos of `userId`, except in `keptStoreIds`. */
+export function discardUnsentMessages(userId: string, keptStoreIds: string[] = []): void {
+  const isKept = (entry: MessageDraft): boolean =>
+    entry.userId !== userId || keptStoreIds.includes(entry.storeId);
   const { messages, drafts } = useChatOutboxStore.getState();
-  useChatOutboxStore.setState({
-    messages: messages.filter((message) => message.userId !== userId),
-    drafts: drafts.filter((draft) => draft.userId !== userId),
-  });
-  [...messages, ...drafts].filter((entry) => entry.userId === userId).forEach(deletePhotoFile);
+  useChatOutboxStore.setState({ messages: messages.filter(isKept), drafts: drafts.filter(isKept) });
+  [...messages, ...drafts].filter((entry) => !isKept(entry)).forEach(deletePhotoFile);
 }

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { spacing } from '@/constants/theme';
-import { useFileAction } from '@/hooks/finance/useFileAction';
+import { useFileAction } from '@/hooks/documents/useFileAction';
 import { t } from '@/services/i18n';
 import { useIsOffline } from '@/stores/connectivity';
 import { joinParts } from '@/utils/bidi';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { FileMenuButton } from '@/components/documents/FileMenuButton';
 import { useMembership } from '@/context/AccountContext';
 import { useStatement } from '@/hooks/finance/useFinanceQueries';
 import { t } from '@/services/i18n';
@@ -7,8 +8,6 @@ import { useIsOffline } from '@/stores/connectivity';
 import { createStatementDocument } from '@/utils/documents/statement';
 import { formatMonth } from '@/utils/finance/months';
 import { getStatementCsvFile } from '@/utils/finance/remoteFiles';
-
-import { FileMenuButton } from './FileMenuButton';
 
 export function StatementShareButton({ month }: { month: string }): ReactNode {
   const membership = useMembership();

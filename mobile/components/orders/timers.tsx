@@ -1,4 +1,5 @@
 /** The only parts of an order that follow the clock, so that a tick re-renders nothing else. */
+import type { OrderRead } from '@jaras/api-client';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { Tag } from '@/components/ui/Tag';
 import { colors, tones } from '@/constants/theme';
 import { useServerTime } from '@/hooks/useServerTime';
 import { t } from '@/services/i18n';
+import { STAGE_TONES } from '@/utils/orders/stages';
 import {
   formatCountdown,
   formatDeadline,
@@ -59,6 +61,16 @@ export function DeadlineTag({ readyBy }: { readyBy: string }): ReactNode {
   return <Tag icon={tone === 'red' ? 'alert-circle' : 'clock'} tone={tone} label={label} />;
 }
 
+/** The start edge of a card: the stage's tone, or the deadline's while the order is preparing. */
+export function StatusStripe({ order: { stage, readyBy } }: { order: OrderRead }): ReactNode {
+  const tone = useServerTime((now) =>
+    stage === 'preparing' && readyBy ? getDeadlineTone(readyBy, now) : STAGE_TONES[stage],
+  );
+  return (
+    <View testID="status-stripe" style={[styles.stripe, { backgroundColor: tones[tone].border }]} />
+  );
+}
+
 export function Countdown({
   readyBy,
   clockTime,
@@ -105,6 +117,7 @@ export function PrepProgress({
 }
 
 const styles = StyleSheet.create({
+  stripe: { position: 'absolute', top: 0, bottom: 0, start: 0, width: 4 },
   countdown: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   track: { flexGrow: 1, borderRadius: 3, backgroundColor: colors.mutedFill },
   bar: { height: 6, minWidth: 6, borderRadius: 3 },

@@ -2,7 +2,6 @@ import type { Arabic } from '../types';
 
 export const chat: Arabic<'chat'> = {
   title: 'المحادثة',
-  order: 'طلب {{number}}',
   viewOrder: 'عرض الطلب',
   offline: 'لا يوجد اتصال. ستُرسل رسائلك عند عودته.',
   closed: 'هذه المحادثة مغلقة',

@@ -67,4 +67,13 @@ export const orderDetail: Arabic<'orderDetail'> = {
     itemRemoved: 'تم حذف {{name}}',
     fromTo: 'من {{from}} إلى {{to}}',
   },
+  ticket: {
+    title: 'إيصال الطلب',
+    print: 'طباعة',
+    printHint: 'بمقاس ورق الإيصالات 80 مم',
+    share: 'مشاركة كملف PDF',
+    shareHint: 'أرسله للمطبخ أو للمندوب',
+    note: 'ملاحظة العميل',
+    failed: 'تعذّرت طباعة الإيصال أو مشاركته.',
+  },
 };

@@ -1,6 +1,5 @@
 export const chat = {
   title: 'Chat',
-  order: 'Order {{number}}',
   viewOrder: 'View order',
   offline: "You're offline. Messages will send later.",
   closed: 'This chat is closed',

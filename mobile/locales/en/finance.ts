@@ -41,13 +41,4 @@ export const finance = {
     preparing: "The PDF is being prepared. You can share it once it's ready.",
     shareFailed: "Couldn't download the invoice.",
   },
-  ticket: {
-    title: 'Order ticket',
-    print: 'Print',
-    printHint: 'Sized for 80 mm receipt paper',
-    share: 'Share as PDF',
-    shareHint: 'Send it to the kitchen or the driver',
-    note: "Customer's note",
-    failed: "Couldn't print or share the ticket.",
-  },
 };

@@ -5,8 +5,9 @@ export const orders = {
   itemsUpdated: 'Items updated',
   itemCount_one: '{{count}} item',
   itemCount_other: '{{count}} items',
-  unreadMessages_one: '{{count}} unread message',
-  unreadMessages_other: '{{count}} unread messages',
+  moreItems_one: 'and {{count}} more item',
+  moreItems_other: 'and {{count}} more items',
+  unreadMessages: 'Unread messages',
   fulfilment: { delivery: 'Delivery', pickup: 'Pickup' },
   outcomes: { all: 'All', completed: 'Completed', rejected: 'Rejected', cancelled: 'Cancelled' },
   actions: {

@@ -8,7 +8,7 @@ import {
   useChatOutboxStore,
 } from '@/stores/chatOutbox';
 
-import { USER_ID } from '../support/account';
+import { buildAccount, buildMembership, STORE_ID, USER_ID } from '../support/account';
 import { testAdapters } from '../support/adapters';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
 import {
@@ -23,7 +23,14 @@ import {
   setOutbox,
   submitMessage,
 } from '../support/chat';
-import { advanceTime, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  receiveFrame,
+  renderApp,
+  setNetworkState,
+  settleRequests,
+} from '../support/renderApp';
 
 function getSocketTexts() {
   return getSocketMessages().map(({ text }) => text);
@@ -31,11 +38,6 @@ function getSocketTexts() {
 
 function acceptPostedMessages() {
   api.onPost(MESSAGES_URL).reply(({ data }) => [200, buildOwnMessage(1, JSON.parse(data))]);
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await settleRequests();
 }
 
 beforeEach(() => {
@@ -139,7 +141,7 @@ test('retrying a failed message reuses its clientId', async () => {
   setOutbox([buildQueuedMessage({ failureCode: 'internal_error' })]);
   await renderApp(CHAT_PATH);
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(getSocketMessages()).toMatchObject([{ clientId: 'queued-1' }]);
 });
@@ -148,9 +150,9 @@ test('a failed message is deleted only after confirmation', async () => {
   setOutbox([buildQueuedMessage({ failureCode: 'internal_error' })]);
   await renderApp(CHAT_PATH);
 
-  await pressButton('Delete');
+  await pressControl('Delete');
   expect(countUnsentMessages(USER_ID)).toBe(1);
-  await pressButton('Delete');
+  await pressControl('Delete');
 
   expect(countUnsentMessages(USER_ID)).toBe(0);
 });
@@ -160,13 +162,19 @@ test('a failure on another screen is reported with a link to the chat', async ()
   const app = await renderApp('/reviews');
 
   await refuseLastMessage(409, 'chat_closed');
-  await pressButton('Open chat');
+  await pressControl('Open chat');
 
   expect(app.getPathname()).toBe(CHAT_PATH);
 });
 
 test('a message stored by version 1 of the outbox is sent after a restart', async () => {
-  const message = { userId: USER_ID, orderId: 'order-1', clientId: 'stored-1', text: 'Stored' };
+  const message = {
+    userId: USER_ID,
+    storeId: STORE_ID,
+    orderId: 'order-1',
+    clientId: 'stored-1',
+    text: 'Stored',
+  };
   const storedOutbox = { version: 1, state: { messages: [message], drafts: [] } };
   await AsyncStorage.setItem('jaras/chat-outbox', JSON.stringify(storedOutbox));
 
@@ -197,6 +205,27 @@ test("another user's message is neither shown nor sent", async () => {
 
   expect(screen.getByText('No messages yet')).toBeOnTheScreen();
   expect(getSocketMessages()).toEqual([]);
+});
+
+test('the messages of a store that the user has left are deleted at start-up', async () => {
+  const keptMessage = buildQueuedMessage();
+  setOutbox([keptMessage, buildQueuedMessage({ storeId: 'former-store', clientId: 'queued-2' })]);
+
+  await renderApp('/reviews');
+
+  expect(useChatOutboxStore.getState().messages).toEqual([keptMessage]);
+});
+
+test('losing the orders permission deletes unsent messages and drafts', async () => {
+  await renderApp(CHAT_PATH);
+  await submitMessage('On the way');
+  fireEvent.changeText(screen.getByLabelText('Message'), 'One more thing');
+  const membership = buildMembership({ role: 'staff', permissions: ['reviews'] });
+  api.onGet('/me').reply(200, buildAccount([membership]));
+
+  await receiveFrame({ type: 'membership.updated', data: { userId: USER_ID } });
+
+  expect(useChatOutboxStore.getState()).toEqual({ messages: [], drafts: [] });
 });
 
 test("discarding removes only that user's messages and photos", () => {

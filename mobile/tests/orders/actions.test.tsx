@@ -10,12 +10,17 @@ import {
   DELIVERY_FIELDS,
   mockOrders,
   PREP_TIME_URL,
-  pressControl,
   receiveOrderUpdate,
   selectOrderTab,
   TRANSITION_URL,
 } from '../support/orderScreens';
-import { advanceTime, receiveFrame, renderApp, settleRequests } from '../support/renderApp';
+import {
+  pressControl,
+  advanceTime,
+  receiveFrame,
+  renderApp,
+  settleRequests,
+} from '../support/renderApp';
 
 const requestId = expect.any(String);
 

@@ -11,12 +11,11 @@ import {
   createDelayedReply,
   DELIVERY_FIELDS,
   mockOrders,
-  pressControl,
   receiveOrderUpdate,
   selectOrderTab,
   TRANSITION_URL,
 } from '../support/orderScreens';
-import { renderApp, setNetworkState } from '../support/renderApp';
+import { pressControl, renderApp, setNetworkState } from '../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 

@@ -8,11 +8,10 @@ import {
   getCardTitles,
   mockOrders,
   ORDERS_URL,
-  pressControl,
   receiveOrderUpdate,
   selectOrderTab,
 } from '../support/orderScreens';
-import { advanceTime, renderApp, settleRequests } from '../support/renderApp';
+import { pressControl, advanceTime, renderApp, settleRequests } from '../support/renderApp';
 
 const ALL_CLOSED = { tab: 'closed', outcome: undefined } as const;
 

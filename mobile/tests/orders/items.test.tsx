@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildMembership } from '../support/account';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
 import { buildOrder, buildOrderItem } from '../support/orders';
-import { buildOrderAt, mockOrders, pressControl, TRANSITION_URL } from '../support/orderScreens';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { buildOrderAt, mockOrders, TRANSITION_URL } from '../support/orderScreens';
+import { pressControl, advanceTime, renderApp } from '../support/renderApp';
 
 const SHAWARMA_URL = '/orders/order-1/items/item-1';
 const FRIES_URL = '/orders/order-1/items/item-2';

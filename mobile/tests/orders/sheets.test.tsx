@@ -8,11 +8,10 @@ import {
   CONFLICT_MESSAGE,
   mockOrders,
   PREP_TIME_URL,
-  pressControl,
   receiveOrderUpdate,
   TRANSITION_URL,
 } from '../support/orderScreens';
-import { renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 async function openCardSheet(buttonName: RegExp) {
   mockOrders([buildOrder()]);

@@ -14,11 +14,10 @@ import {
   mockOrders,
   mockSuggestions,
   onOpenOrdersRequest,
-  pressControl,
   receiveOrderUpdate,
   TRANSITION_URL,
 } from '../support/orderScreens';
-import { advanceTime, receiveFrame, renderApp } from '../support/renderApp';
+import { pressControl, advanceTime, receiveFrame, renderApp } from '../support/renderApp';
 
 const customerMessage: MessageRead = {
   id: 'message-1',
@@ -157,7 +156,7 @@ test("a customer's message raises the card's unread count", async () => {
 
   await receiveFrame({ type: 'message.new', data: customerMessage });
 
-  expect(screen.getByLabelText('1 unread message')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Unread messages · #1048 (1)')).toBeOnTheScreen();
 });
 
 test("reading on another phone clears the card's unread count", async () => {
@@ -174,5 +173,5 @@ test("reading on another phone clears the card's unread count", async () => {
 
   await receiveFrame({ type: 'message.read', data: { ...marker, readerType: 'store' } });
 
-  expect(screen.queryByLabelText('1 unread message')).toBeNull();
+  expect(screen.queryByLabelText(/^Unread messages/)).toBeNull();
 });

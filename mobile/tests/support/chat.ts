@@ -44,6 +44,7 @@ export function buildOwnMessage(sequence: number, overrides: Partial<MessageRead
 export function buildQueuedMessage(overrides: Partial<QueuedMessage> = {}): QueuedMessage {
   return {
     userId: USER_ID,
+    storeId: STORE_ID,
     orderId: 'order-1',
     clientId: 'queued-1',
     text: 'On the way',

@@ -1,11 +1,11 @@
 import type { OrderDetail, OrderEventRead, OrderStage, PrepSuggestion } from '@jaras/api-client';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { STORE_ID } from './account';
 import { api, buildPage } from './api';
 import { NOW } from './appState';
 import { buildOrder } from './orders';
-import { receiveFrame, settleRequests } from './renderApp';
+import { pressControl, receiveFrame } from './renderApp';
 
 export const ORDERS_URL = `/stores/${STORE_ID}/orders`;
 export const TRANSITION_URL = '/orders/order-1/transition';
@@ -101,11 +101,6 @@ export function createDelayedReply(body: unknown, delayMs: number) {
 
 export function receiveOrderUpdate(order: OrderDetail) {
   return receiveFrame({ type: 'order.updated', data: order });
-}
-
-export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settleRequests();
 }
 
 export function selectOrderTab(label: string) {

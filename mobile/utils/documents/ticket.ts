@@ -1,11 +1,11 @@
 import type { AccountMembership, OrderItemRead, OrderRead } from '@jaras/api-client';
-import BigNumber from 'bignumber.js';
 
 import type { HtmlDocument } from '@/adapters/files';
 import { t } from '@/services/i18n';
 import { joinParts } from '@/utils/bidi';
 import { formatClockTime } from '@/utils/dateFormat';
-import { formatAmount, formatMoney, formatOrderNumber } from '@/utils/numberFormat';
+import { formatMoney, formatOrderNumber } from '@/utils/numberFormat';
+import { formatLineAmount, listTotalTerms } from '@/utils/orders/amounts';
 import { getStageLabel } from '@/utils/orders/stages';
 
 import { html, type Markup, renderPage } from './markup';
@@ -39,7 +39,7 @@ function estimatePageHeight(order: OrderRead, storeName: string): number {
     storeName,
     order.customerName,
     order.addressText ?? '',
-    order.notes && `${t('finance.ticket.note')}\n${order.notes}`,
+    order.notes && `${t('orderDetail.ticket.note')}\n${order.notes}`,
     ...order.items.flatMap(({ nameSnapshot, note }) => [nameSnapshot, note]),
   ].flatMap((text) => text.split('\n'));
   const lineCount = paragraphs.reduce(
@@ -57,34 +57,32 @@ function formatTicketStatus({ stage, readyBy }: OrderRead, timeZone: string): st
   return readyBy && t('orders.milestones.preparing', { time: formatClockTime(readyBy, timeZone) });
 }
 
-function renderItem({ qty, nameSnapshot, note, unitPrice }: OrderItemRead): Markup {
+function renderItem(item: OrderItemRead): Markup {
+  const { qty, nameSnapshot, note } = item;
   return html`<tr>
     <td class="quantity">${qty}×</td>
     <td class="name">
       <b><bdi>${nameSnapshot}</bdi></b>
       ${note && html`<p class="item-note"><bdi>${note}</bdi></p>`}
     </td>
-    <td class="number">${formatAmount(new BigNumber(unitPrice).times(qty))}</td>
+    <td class="number">${formatLineAmount(item)}</td>
   </tr>`;
 }
 
 function renderTotals(order: OrderRead): Markup {
-  const discount = new BigNumber(order.discount);
-  const rows = [
-    ['subtotal', formatAmount(order.subtotal)],
-    ['discount', discount.gt(0) && formatAmount(discount.negated())],
-    ['deliveryFee', order.fulfilment === 'delivery' && formatAmount(order.deliveryFee)],
-    ['total', formatMoney(order.total, order.currency)],
-  ] as const;
+  const termRows = listTotalTerms(order).map(
+    ({ label, value }) =>
+      html`<tr>
+        <th>${label}</th>
+        <td class="number">${value}</td>
+      </tr>`,
+  );
   return html`<table>
-    ${rows.map(
-      ([field, amount]) =>
-        amount &&
-        html`<tr class="${field}">
-          <th>${t(`orderDetail.totals.${field}`)}</th>
-          <td class="number">${amount}</td>
-        </tr>`,
-    )}
+    ${termRows}
+    <tr class="total">
+      <th>${t('orderDetail.totals.total')}</th>
+      <td class="number">${formatMoney(order.total, order.currency)}</td>
+    </tr>
   </table>`;
 }
 
@@ -109,7 +107,7 @@ export function createTicketDocument(
     ${
       order.notes &&
       html`<section>
-        <b>${t('finance.ticket.note')}</b>
+        <b>${t('orderDetail.ticket.note')}</b>
         <p><bdi>${order.notes}</bdi></p>
       </section>`
     }

@@ -4,14 +4,14 @@ export interface ItemTotal {
   productId: string;
   name: string;
   qty: number;
-  lines: { id: string; orderNumber: number; qty: number; note: string }[];
+  lines: { orderNumber: number; qty: number; note: string }[];
 }
 
 /** The total quantity of each product across `orders`, largest first. */
 export function sumItemQuantities(orders: OrderRead[]): ItemTotal[] {
   const totalsByProductId = new Map<string, ItemTotal>();
   for (const { number, items } of orders) {
-    for (const { id, productId, nameSnapshot, qty, note } of items) {
+    for (const { productId, nameSnapshot, qty, note } of items) {
       const total = totalsByProductId.get(productId) ?? {
         productId,
         name: nameSnapshot,
@@ -19,7 +19,7 @@ export function sumItemQuantities(orders: OrderRead[]): ItemTotal[] {
         lines: [],
       };
       total.qty += qty;
-      total.lines.push({ id, orderNumber: number, qty, note });
+      total.lines.push({ orderNumber: number, qty, note });
       totalsByProductId.set(productId, total);
     }
   }

@@ -1,7 +1,7 @@
 import type { OrderRead, PrepSuggestion } from '@jaras/api-client';
 
 import { t } from '@/services/i18n';
-import { isolateLtr, isolateText, joinList, joinParts } from '@/utils/bidi';
+import { isolateLtr, joinList, joinParts } from '@/utils/bidi';
 import { formatClockTime, formatPastInstant } from '@/utils/dateFormat';
 import { formatOrderNumber } from '@/utils/numberFormat';
 
@@ -17,11 +17,6 @@ const MILESTONE_FIELDS = {
 /** `#1048 · Layla`. */
 export function formatOrderTitle({ number, customerName }: OrderRead): string {
   return joinParts(formatOrderNumber(number), customerName);
-}
-
-/** `2× Chicken shawarma, 1× Fries`. A quantity precedes its name in the name's own direction. */
-export function formatItemList({ items }: OrderRead): string {
-  return joinList(items.map(({ qty, nameSnapshot }) => `${qty}×\u00A0${nameSnapshot}`));
 }
 
 /** The clock time that matters at the order's stage, such as `Ready by 8:42 PM`. */
@@ -47,14 +42,6 @@ export function formatReduction(qty: number): string {
 /** `+5`, `−5` or `0`. */
 export function formatSignedNumber(value: number): string {
   return isolateLtr(value > 0 ? `+${value}` : String(value).replace('-', '−'));
-}
-
-/** The order's note, then each item's note after the item's name. */
-export function listNotes({ notes, items }: OrderRead): string[] {
-  const itemNotes = items
-    .filter(({ note }) => note)
-    .map(({ nameSnapshot, note }) => isolateText(`${nameSnapshot}: ${note}`));
-  return notes ? [notes, ...itemNotes] : itemNotes;
 }
 
 /** One sentence that names each part of the suggested minutes. */

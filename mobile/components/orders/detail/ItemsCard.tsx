@@ -1,5 +1,4 @@
 import type { OrderItemRead, OrderRead } from '@jaras/api-client';
-import BigNumber from 'bignumber.js';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +10,8 @@ import { ValueRow } from '@/components/ui/ValueRow';
 import { colors, radii, spacing, tones } from '@/constants/theme';
 import { t } from '@/services/i18n';
 import { useIsOffline } from '@/stores/connectivity';
-import { formatAmount, formatMoney } from '@/utils/numberFormat';
+import { formatMoney } from '@/utils/numberFormat';
+import { formatLineAmount, listTotalTerms } from '@/utils/orders/amounts';
 
 import { CustomerNotes } from '../CustomerNotes';
 import { QuantityTile } from '../QuantityTile';
@@ -30,7 +30,7 @@ function ItemRow({ item, onEdit }: { item: OrderItemRead; onEdit?: () => void })
           </AppText>
         )}
       </View>
-      <AppText isTabular>{formatAmount(new BigNumber(item.unitPrice).times(item.qty))}</AppText>
+      <AppText isTabular>{formatLineAmount(item)}</AppText>
       {onEdit && (
         <View style={styles.editButton}>
           <IconButton
@@ -54,7 +54,6 @@ export function ItemsCard({
   onOpenSheet: OpenSheet;
 }): ReactNode {
   const isEditable = order.stage === 'new' || order.stage === 'preparing';
-  const discount = new BigNumber(order.discount);
   return (
     <Card style={styles.card}>
       {order.notes !== '' && <CustomerNotes notes={[order.notes]} />}
@@ -66,19 +65,9 @@ export function ItemsCard({
         />
       ))}
       <Divider />
-      <ValueRow label={t('orderDetail.totals.subtotal')} value={formatAmount(order.subtotal)} />
-      {discount.gt(0) && (
-        <ValueRow
-          label={t('orderDetail.totals.discount')}
-          value={formatAmount(discount.negated())}
-        />
-      )}
-      {order.fulfilment === 'delivery' && (
-        <ValueRow
-          label={t('orderDetail.totals.deliveryFee')}
-          value={formatAmount(order.deliveryFee)}
-        />
-      )}
+      {listTotalTerms(order).map((term) => (
+        <ValueRow key={term.label} {...term} />
+      ))}
       <View accessible style={styles.total}>
         <AppText variant="title" color={tones.amber.text} style={styles.flexible}>
           {t('orderDetail.totals.total')}

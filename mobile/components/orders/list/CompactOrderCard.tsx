@@ -13,7 +13,7 @@ import { OrderCard } from './OrderCard';
 export function CompactOrderCard({ order }: { order: OrderRead }): ReactNode {
   const { storeTimezone } = useMembership();
   return (
-    <OrderCard order={order} itemLineCount={1}>
+    <OrderCard order={order}>
       <AppText variant="meta" color={colors.textMuted} numberOfLines={2}>
         {joinParts(
           formatPastInstant(order.closedAt ?? order.createdAt, storeTimezone),

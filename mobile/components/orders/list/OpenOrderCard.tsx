@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { colors, spacing } from '@/constants/theme';
 import { useMembership } from '@/context/AccountContext';
-import { formatMilestone, listNotes } from '@/utils/orders/labels';
+import { formatMilestone } from '@/utils/orders/labels';
 
 import { CustomerNotes } from '../CustomerNotes';
 import { OrderActions } from '../OrderActions';
 import type { OpenSheet } from '../sheets/types';
 import { AgeLabel, AutoRejectLabel, DeadlineTag, PrepProgress, WaitingTag } from '../timers';
+import { ItemLines } from './ItemLines';
 import { OrderCard } from './OrderCard';
 import { PulseRing } from './PulseRing';
 
@@ -50,11 +51,11 @@ export const OpenOrderCard = memo(function OpenOrderCard({
       {isNew && <PulseRing />}
       <OrderCard
         order={order}
-        itemLineCount={4}
         tag={renderTimerTag(order)}
         actions={<OrderActions order={order} placement="card" onOpenSheet={onOpenSheet} />}
       >
-        <CustomerNotes notes={listNotes(order)} />
+        <ItemLines order={order} />
+        {order.notes !== '' && <CustomerNotes notes={[order.notes]} />}
         {order.autoRejectAt && <AutoRejectLabel autoRejectAt={order.autoRejectAt} />}
         {!isNew && <ScheduleRow order={order} />}
       </OrderCard>

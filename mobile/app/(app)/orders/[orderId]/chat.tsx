@@ -12,7 +12,7 @@ import { MessageList } from '@/components/chat/MessageList';
 import { Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { useAccount } from '@/context/AccountContext';
+import { useAccount, useMembership } from '@/context/AccountContext';
 import { useConversation } from '@/hooks/chat/useConversation';
 import { useOrder } from '@/hooks/orders/useOrder';
 import { t } from '@/services/i18n';
@@ -24,16 +24,18 @@ import { getStageLabel } from '@/utils/orders/stages';
 
 export default function OrderChatScreen(): ReactNode {
   const { orderId } = useLocalSearchParams<{ orderId: string }>();
-  const conversationKey = { userId: useAccount().user.id, orderId };
-  const conversation = useConversation(conversationKey);
   const order = useOrder(orderId).data;
+  const membership = useMembership();
+  const { storeId } = order ?? membership;
+  const conversationKey = { userId: useAccount().user.id, storeId, orderId };
+  const conversation = useConversation(conversationKey);
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const insets = useSafeAreaInsets();
 
   const subtitle =
     order &&
     joinParts(
-      t('chat.order', { number: formatOrderNumber(order.number) }),
+      t('orderDetail.title', { number: formatOrderNumber(order.number) }),
       getStageLabel(order.stage),
     );
   const orderButton = (

@@ -2,8 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { OrderDetailBody } from '@/components/orders/detail/OrderDetailBody';
+import { TicketButton } from '@/components/orders/detail/TicketButton';
 import { Screen } from '@/components/shell/Screen';
-import { TicketButton } from '@/components/ticket/TicketButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { ScrollBody } from '@/components/ui/ScrollBody';

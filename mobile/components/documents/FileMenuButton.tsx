@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { NavigationRow } from '@/components/ui/NavigationRow';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Tone } from '@/constants/theme';
-import { type FileAction, useFileAction } from '@/hooks/finance/useFileAction';
+import { type FileAction, useFileAction } from '@/hooks/documents/useFileAction';
 
 interface FileMenuOption {
   icon: Glyph;

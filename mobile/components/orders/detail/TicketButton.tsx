@@ -1,7 +1,7 @@
 import type { OrderRead } from '@jaras/api-client';
 import type { ReactNode } from 'react';
 
-import { FileMenuButton } from '@/components/finance/FileMenuButton';
+import { FileMenuButton } from '@/components/documents/FileMenuButton';
 import { useAccount, useMembership } from '@/context/AccountContext';
 import { t } from '@/services/i18n';
 import { createTicketDocument } from '@/utils/documents/ticket';
@@ -15,22 +15,22 @@ export function TicketButton({ order }: { order: OrderRead }): ReactNode {
   return (
     <FileMenuButton
       icon="printer"
-      title={t('finance.ticket.title')}
+      title={t('orderDetail.ticket.title')}
       subtitle={formatOrderTitle(order)}
-      failureMessage={t('finance.ticket.failed')}
+      failureMessage={t('orderDetail.ticket.failed')}
       options={[
         {
           icon: 'printer',
           tone: 'amber',
-          title: t('finance.ticket.print'),
-          subtitle: t('finance.ticket.printHint'),
+          title: t('orderDetail.ticket.print'),
+          subtitle: t('orderDetail.ticket.printHint'),
           action: (files) => files.printDocument(createTicketDocument(order, membership)),
         },
         {
           icon: 'share-2',
           tone: 'blue',
-          title: t('finance.ticket.share'),
-          subtitle: t('finance.ticket.shareHint'),
+          title: t('orderDetail.ticket.share'),
+          subtitle: t('orderDetail.ticket.shareHint'),
           action: (files) =>
             files.shareDocumentAsPdf(
               createTicketDocument(order, membership),
