@@ -3,6 +3,8 @@
 from decimal import Decimal
 from uuid import UUID
 
+from pydantic import Field
+
 from jaras.auth.models import User
 from jaras.media.models import MediaPurpose
 from jaras.stores.creation import insert_store
@@ -20,10 +22,13 @@ from jaras_dev.seed.zones import CAFE_ZONES, RESTAURANT_ZONES, add_zones
 class StoreProfile(StoreCreate):
     """`StoreCreate` with a fixed `id` and the columns that an owner sets after creation."""
 
-    id: UUID
+    id: UUID = Field(exclude=True)
     pickup_instructions: str
     self_delivery_fee: Decimal
     self_delivery_min_order: Decimal
+
+    def derive_resource_id(self, parent_id: UUID) -> UUID:
+        return self.id
 
 
 _RESTAURANT_PROFILE = StoreProfile(
