@@ -35,4 +35,5 @@ export const previewFiles: FileAdapter = {
     downloadBlob(new Blob([html]), `${fileName}.html`),
   shareRemoteFile: async ({ url, headers, fileName }) =>
     downloadBlob(await fetchBlob(url, headers), fileName),
+  deleteTemporaryFiles() {},
 };

@@ -23,4 +23,6 @@ export interface FileAdapter {
   printDocument(document: HtmlDocument): Promise<void>;
   shareDocumentAsPdf(document: HtmlDocument, fileName: string): Promise<void>;
   shareRemoteFile(file: RemoteFile): Promise<void>;
+  /** Deletes the copies left by sharing a document or choosing a photo. Stored files remain. */
+  deleteTemporaryFiles(): void;
 }

@@ -1,8 +1,8 @@
 import { getAccount, getGetAccountQueryKey, signOut } from '@jaras/api-client';
 import { MutationObserver, noop } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 
 import { getAdapters } from '@/adapters';
+import { eraseCachedFiles } from '@/services/cachedFiles';
 import { t } from '@/services/i18n';
 import { queryClient } from '@/services/queryClient';
 import { eraseQueryCache, startQueryPersistence } from '@/services/queryPersistence';
@@ -34,17 +34,12 @@ async function revokeToken(token: string): Promise<void> {
   }
 }
 
-/** expo-image has no eviction by URL, so erasing chat photos erases every cached image. */
-export async function eraseImageCache(): Promise<void> {
-  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
-}
-
 /** Returns the app to Sign in and erases the user's cached data. */
 async function clearSessionState(): Promise<void> {
   useConfirmationStore.getState().pending?.resolve(false);
   useSessionStore.setState({ session: null });
   await usePreferencesStore.setState({ userId: null });
-  await Promise.all([eraseQueryCache(), eraseImageCache()]);
+  await Promise.all([eraseQueryCache(), eraseCachedFiles()]);
 }
 
 /** Resumes the stored session without a request, so that the app also starts offline. */

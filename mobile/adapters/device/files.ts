@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -9,6 +9,16 @@ const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 // Android's WebView otherwise follows the system's text size, which would overflow the page.
 const PDF_TEXT_ZOOM_PERCENT = 100;
 const DOWNLOAD_IDLE_TIMEOUT_MS = 15_000;
+const SHARING_DIRECTORY_NAME = 'SharedDocuments';
+// expo-image-picker and expo-image-manipulator write to the other two, and never clear them.
+const TEMPORARY_DIRECTORY_NAMES = [SHARING_DIRECTORY_NAME, 'ImagePicker', 'ImageManipulator'];
+
+/** The file outlives the share sheet, because on Android the receiving app reads it later. */
+function prepareSharedFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, SHARING_DIRECTORY_NAME);
+  directory.create({ idempotent: true, intermediates: true });
+  return new File(directory, fileName);
+}
 
 /** Rejects on a status other than 2xx, or when no data arrives for `DOWNLOAD_IDLE_TIMEOUT_MS`. */
 async function downloadToCache({ url, headers, fileName }: RemoteFile): Promise<File> {
@@ -21,7 +31,7 @@ async function downloadToCache({ url, headers, fileName }: RemoteFile): Promise<
 
   restartTimer();
   try {
-    return await File.downloadFileAsync(url, new File(Paths.cache, fileName), {
+    return await File.downloadFileAsync(url, prepareSharedFile(fileName), {
       headers,
       idempotent: true,
       signal: controller.signal,
@@ -29,6 +39,12 @@ async function downloadToCache({ url, headers, fileName }: RemoteFile): Promise<
     });
   } finally {
     clearTimeout(timer);
+  }
+}
+
+function deleteExistingEntry(entry: File | Directory): void {
+  if (entry.exists) {
+    entry.delete();
   }
 }
 
@@ -43,12 +59,7 @@ export const deviceFiles: FileAdapter = {
 
   getStoredFileUri: (fileName) => new File(Paths.document, fileName).uri,
 
-  deleteStoredFile(fileName) {
-    const file = new File(Paths.document, fileName);
-    if (file.exists) {
-      file.delete();
-    }
-  },
+  deleteStoredFile: (fileName) => deleteExistingEntry(new File(Paths.document, fileName)),
 
   async printDocument({ html, pageSize }) {
     try {
@@ -62,7 +73,7 @@ export const deviceFiles: FileAdapter = {
 
   async shareDocumentAsPdf({ html, pageSize }, fileName) {
     const { uri } = await printToFileAsync({ html, ...pageSize, textZoom: PDF_TEXT_ZOOM_PERCENT });
-    const namedFile = new File(Paths.cache, fileName);
+    const namedFile = prepareSharedFile(fileName);
     await new File(uri).move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, { mimeType: 'application/pdf' });
   },
@@ -70,5 +81,11 @@ export const deviceFiles: FileAdapter = {
   async shareRemoteFile(remoteFile) {
     const { uri } = await downloadToCache(remoteFile);
     await shareAsync(uri, { mimeType: remoteFile.mimeType });
+  },
+
+  deleteTemporaryFiles() {
+    for (const name of TEMPORARY_DIRECTORY_NAMES) {
+      deleteExistingEntry(new Directory(Paths.cache, name));
+    }
   },
 };

@@ -4,8 +4,8 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useAccount } from '@/context/AccountContext';
+import { eraseCachedFiles } from '@/services/cachedFiles';
 import { queryClient } from '@/services/queryClient';
-import { eraseImageCache } from '@/services/session';
 import { useConfirmationStore } from '@/stores/confirmation';
 import { showErrorMessage } from '@/stores/snackbar';
 import {
@@ -39,7 +39,7 @@ function handleAccessLosses(losses: AccessLoss[]): void {
   useConfirmationStore.getState().pending?.resolve(false);
   void queryClient.resetQueries(FILTERED_QUERIES);
   if (losses.some(({ lostPermissions }) => lostPermissions.includes('orders'))) {
-    void eraseImageCache();
+    void eraseCachedFiles();
   }
   const messages = losses.filter((loss) => !isVoluntaryLoss(loss)).map(describeAccessLoss);
   if (messages.length > 0) {

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -21,6 +21,16 @@ function writeCacheFile(fileName: string, content: string) {
   const file = new File(Paths.cache, fileName);
   file.write(content);
   return file;
+}
+
+function getLastSharedFile() {
+  return new File(jest.mocked(shareAsync).mock.lastCall![0]);
+}
+
+async function sharePdf(content: string) {
+  const { uri } = writeCacheFile('rendered.pdf', content);
+  jest.mocked(printToFileAsync).mockResolvedValueOnce({ uri, numberOfPages: 1 });
+  await deviceFiles.shareDocumentAsPdf(DOCUMENT, 'order-7.pdf');
 }
 
 /** Starts a download that ends only when its signal aborts. */
@@ -73,16 +83,19 @@ test('a failed print job rejects', async () => {
   await expect(deviceFiles.printDocument(DOCUMENT)).rejects.toBe(error);
 });
 
-test('a shared PDF replaces an earlier file of the same name', async () => {
-  const destination = writeCacheFile('order-7.pdf', 'outdated');
-  const { uri } = writeCacheFile('rendered.pdf', 'current');
-  jest.mocked(printToFileAsync).mockResolvedValueOnce({ uri, numberOfPages: 1 });
-
-  await deviceFiles.shareDocumentAsPdf(DOCUMENT, 'order-7.pdf');
+test("a PDF ignores the system's text size", async () => {
+  await sharePdf('ticket');
 
   expect(printToFileAsync).toHaveBeenCalledWith({ ...PRINT_OPTIONS, textZoom: 100 });
-  expect(shareAsync).toHaveBeenCalledWith(destination.uri, { mimeType: 'application/pdf' });
-  expect(await destination.text()).toBe('current');
+});
+
+test('a shared PDF replaces an earlier file of the same name', async () => {
+  await sharePdf('outdated');
+
+  await sharePdf('current');
+
+  expect(getLastSharedFile().name).toBe('order-7.pdf');
+  expect(await getLastSharedFile().text()).toBe('current');
 });
 
 test('a remote file is downloaded with its headers, then shared', async () => {
@@ -95,7 +108,7 @@ test('a remote file is downloaded with its headers, then shared', async () => {
     expect.any(File),
     expect.objectContaining({ headers: REMOTE_FILE.headers, idempotent: true }),
   );
-  expect(shareAsync).toHaveBeenCalledWith(new File(Paths.cache, 'statement.csv').uri, {
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/statement\.csv$/), {
     mimeType: 'text/csv',
   });
 });
@@ -117,4 +130,33 @@ test('progress restarts the timeout of a download', async () => {
   await jest.advanceTimersByTimeAsync(10_000);
 
   expect(onFailure).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['a shared PDF', () => sharePdf('ticket')],
+  ['a shared download', () => deviceFiles.shareRemoteFile(REMOTE_FILE)],
+])('deleting temporary files deletes %s', async (_name, shareFile) => {
+  await shareFile();
+  expect(getLastSharedFile().exists).toBe(true);
+
+  deviceFiles.deleteTemporaryFiles();
+
+  expect(getLastSharedFile().exists).toBe(false);
+});
+
+test('deleting temporary files deletes a chosen photo', () => {
+  new Directory(Paths.cache, 'ImagePicker').create();
+  const photo = writeCacheFile('ImagePicker/photo.jpg', 'photo');
+
+  deviceFiles.deleteTemporaryFiles();
+
+  expect(photo.exists).toBe(false);
+});
+
+test('deleting temporary files keeps a stored file', async () => {
+  await deviceFiles.storeFile(writeCacheFile('picked.jpg', 'photo').uri, 'unsent.jpg');
+
+  deviceFiles.deleteTemporaryFiles();
+
+  expect(new File(deviceFiles.getStoredFileUri('unsent.jpg')).exists).toBe(true);
 });

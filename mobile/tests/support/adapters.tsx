@@ -14,6 +14,7 @@ export const testAdapters = {
     printDocument: jest.fn(),
     shareDocumentAsPdf: jest.fn(),
     shareRemoteFile: jest.fn(),
+    deleteTemporaryFiles: jest.fn(),
   },
   push: {
     getPermission: jest.fn(async (): Promise<AlertPermission> => 'granted'),
