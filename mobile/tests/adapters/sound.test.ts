@@ -59,3 +59,16 @@ test.each([
 
   expect(player.release).toHaveBeenCalledTimes(expectedReleaseCount);
 });
+
+test.each([
+  ['resumes an alarm that the system paused', false, 2],
+  ['leaves a playing alarm alone', true, 1],
+])('the periodic check %s', async (_description, isPlaying, expectedPlayCount) => {
+  deviceSound.startAlarm();
+  const player = await waitForPlayer();
+  player.playing = isPlaying;
+
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(player.play).toHaveBeenCalledTimes(expectedPlayCount);
+});
