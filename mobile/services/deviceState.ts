@@ -13,5 +13,9 @@ export function observeDeviceState(): void {
     useConnectivityStore.setState({ hasNetwork });
     onlineManager.setOnline(hasNetwork);
   });
-  AppState.addEventListener('change', (state) => focusManager.setFocused(state !== 'background'));
+  AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state !== 'background');
+    // iOS reports no network change that happened in the background.
+    if (state === 'active') void NetInfo.refresh();
+  });
 }
