@@ -30,6 +30,8 @@ export function UploadOverlay({ progress, hasFailed, onRetry }: UploadOverlayPro
           accessible
           role="progressbar"
           aria-label={t('common.photo.uploading')}
+          aria-valuemin={0}
+          aria-valuemax={100}
           aria-valuenow={Math.round(progress * 100)}
         >
           <AppText variant="label" color={colors.textOnDark} isTabular>

@@ -35,6 +35,8 @@ export function AppText({
   // The writing direction also sets the alignment, so only centred text can take its own.
   const isTextRtl = isCentered && isOppositeScript ? !isRtl() : isRtl();
   const fontSize = textVariants[variant].size;
+  // Arabic letters reach higher and lower than Latin ones.
+  const lineHeight = Math.round(fontSize * (isArabic ? 1.5 : 1.3));
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -44,8 +46,8 @@ export function AppText({
           color,
           fontSize,
           fontFamily: getFontFamily(weight, isArabic),
-          // Arabic letters reach higher and lower than Latin ones.
-          lineHeight: Math.round(fontSize * (isArabic ? 1.5 : 1.3)),
+          // iOS shrinks the font to 4 points if a fixed line height exceeds the rounded frame.
+          lineHeight: textProps.adjustsFontSizeToFit ? undefined : lineHeight,
           writingDirection: isTextRtl ? 'rtl' : 'ltr',
         },
         isCentered && styles.centered,

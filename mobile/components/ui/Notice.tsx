@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing, type Tone, tones } from '@/constants/theme';
 import { describeError } from '@/utils/errorMessages';
@@ -40,9 +40,13 @@ export function Notice({ tone, icon, title, message, onPress }: NoticeProps): Re
 
 /** The translated message of `error`; nothing while it is null. */
 export function ErrorNotice({ error }: { error: Error | null }): ReactNode {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(describeError(error));
+  }, [error]);
   return (
     error && (
-      <View accessible role="alert" aria-live="assertive">
+      <View accessible role="alert">
         <Notice tone="red" icon="alert-circle" message={describeError(error)} />
       </View>
     )

@@ -65,7 +65,12 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
         {children}
       </View>
       {overlays.map(([id, content], index) => (
-        <View key={id} aria-hidden={index < overlays.length - 1} style={StyleSheet.absoluteFill}>
+        <View
+          key={id}
+          aria-hidden={index < overlays.length - 1}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
           {content}
         </View>
       ))}

@@ -7,7 +7,7 @@ import { describeError } from '@/utils/errorMessages';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
-export type QueryStatus = Pick<UseQueryResult, 'error' | 'isPaused'> & { refetch: () => unknown };
+type QueryStatus = Pick<UseQueryResult, 'error' | 'isPaused'> & { refetch: () => unknown };
 
 interface QueryPlaceholderProps {
   query: QueryStatus;

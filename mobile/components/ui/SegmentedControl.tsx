@@ -7,7 +7,7 @@ import { colors, radii, sizes } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
   /** A figure above the label. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
@@ -10,6 +10,7 @@ import { t } from '@/services/i18n';
 
 import { AppText } from './AppText';
 import { Overlay } from './Overlay';
+import { SheetBody } from './SheetBody';
 
 const ENTER_DURATION_MS = 200;
 
@@ -29,7 +30,12 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
   return (
     <Overlay onClose={onClose}>
       <Animated.View entering={FadeIn.duration(ENTER_DURATION_MS)} style={styles.backdrop} />
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the panel's safe-area padding.
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.container}
+      >
         <Pressable
           role="button"
           aria-label={t('common.close')}
@@ -40,7 +46,8 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}
-          entering={SlideInDown.duration(ENTER_DURATION_MS)}
+          // SlideInDown ends at its first layout's position, even if the keyboard has moved that.
+          entering={FadeInDown.duration(ENTER_DURATION_MS)}
           style={[styles.panel, { paddingBottom: insets.bottom + spacing.gutter }]}
         >
           <GestureDetector gesture={swipeDown}>
@@ -56,13 +63,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
               ) : null}
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.section}
-          >
-            {children}
-          </ScrollView>
+          <SheetBody style={styles.section}>{children}</SheetBody>
           {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>

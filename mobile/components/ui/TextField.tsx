@@ -45,6 +45,8 @@ export function TextField({
         accessibilityHint={error ?? hint}
         placeholderTextColor={colors.textMuted}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        // By default, Next closes the keyboard before the following field reopens it.
+        submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

@@ -34,7 +34,9 @@ test("a chosen language overrides the phone's", async () => {
 
 test('the app does not reload until the chosen language is stored', async () => {
   setDeviceLanguage('en');
-  jest.mocked(AsyncStorage.setItem).mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 100)));
+  jest
+    .mocked(AsyncStorage.setItem)
+    .mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 100)));
 
   void switchLanguage('ar');
   await jest.advanceTimersByTimeAsync(99);
