@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { t } from '@/services/i18n';
 import { normalizeTypedText, parseAmount } from '@/utils/typedInput';
 
-const PHONE_NUMBER = /^\(?\+?[ ().-]*(\d[ ().-]*){6,15}$/;
+const PHONE_NUMBER = /^\(?\+?[ ().-]*(\d[ ().-]*){5,15}$/;
 
 export function createOptionalTextSchema(max: number): z.ZodString {
   return z
@@ -14,7 +14,9 @@ export function createOptionalTextSchema(max: number): z.ZodString {
 }
 
 export function createRequiredTextSchema(max: number): z.ZodString {
-  return createOptionalTextSchema(max).min(1, { error: () => t('validation.required') });
+  return createOptionalTextSchema(max).refine((text) => normalizeTypedText(text) !== '', {
+    error: () => t('validation.required'),
+  });
 }
 
 export function createIntegerSchema(min: number, max: number): z.ZodType<number, string> {
