@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest } from 'expo/config-plugins';
 
 import { ios as purposeStrings } from './locales/native/en.json';
 import { version } from './package.json';
@@ -6,6 +7,7 @@ import { version } from './package.json';
 const APPLICATION_ID = 'app.jaras.merchant';
 const NAVY = '#0D1B2A';
 const AMBER = '#F5A623';
+const GOOGLE_MAPS_API_KEY = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
 
 type PrivacyManifest = NonNullable<NonNullable<ExpoConfig['ios']>['privacyManifests']>;
 
@@ -44,6 +46,42 @@ const privacyManifests: PrivacyManifest = {
   })),
 };
 
+// Declared by Expo's template and by libraries. WRITE_EXTERNAL_STORAGE stays, because
+// expo-image-picker requires it for the camera before Android 10.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // Launcher badges, from a dependency of expo-notifications.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+/** Fails the Android prebuild without the key, since that app would crash on its first map. */
+function withRequiredMapsKey(appConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(appConfig, (manifestConfig) => {
+    if (!GOOGLE_MAPS_API_KEY) {
+      throw new Error('ANDROID_GOOGLE_MAPS_API_KEY must be set to build for Android');
+    }
+    return manifestConfig;
+  });
+}
+
 const config: ExpoConfig = {
   name: 'Jaras',
   slug: 'jaras',
@@ -66,12 +104,7 @@ const config: ExpoConfig = {
     googleServicesFile: process.env.ANDROID_GOOGLE_SERVICES_FILE,
     // A backup would copy the cached orders, with customers' addresses, off the phone.
     allowBackup: false,
-    // Added by Expo's template and by libraries. Photos come through the system's picker.
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.RECEIVE_BOOT_COMPLETED',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
     ['expo-router', { sitemap: false }],
@@ -111,9 +144,9 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_GOOGLE_MAPS_API_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
   ],
   experiments: { typedRoutes: true },
 };
 
-export default config;
+export default withRequiredMapsKey(config);
