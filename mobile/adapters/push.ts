@@ -9,7 +9,7 @@ export interface PushEvent {
   data: unknown;
 }
 
-export interface LocalAlert {
+interface LocalAlert {
   /** An alert replaces an earlier one with the same `id`. */
   id: string;
   title: string;

@@ -1,7 +1,7 @@
 import type { Account, AccountMembership, Permission } from '@jaras/api-client';
 import { createContext, use } from 'react';
 
-export interface SignedInAccount extends Account {
+interface SignedInAccount extends Account {
   /** Undefined for a user who belongs to no store. */
   activeMembership: AccountMembership | undefined;
 }

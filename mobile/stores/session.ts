@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface Session {
+interface Session {
   token: string;
   userId: string;
 }

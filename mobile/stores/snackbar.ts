@@ -2,7 +2,7 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-export interface SnackbarMessage {
+interface SnackbarMessage {
   kind: 'success' | 'info' | 'error';
   text: string;
   action?: { label: string; onPress: () => void };

@@ -1,7 +1,7 @@
 /** An ISO 8601 timestamp, or epoch milliseconds. */
 export type Instant = string | number;
 
-export interface WallClock {
+interface WallClock {
   /** `YYYY-MM-DD`. */
   date: string;
   /** `HH:MM`. */
