@@ -1,5 +1,6 @@
 """The `customer` commands, which stand in for the marketplace and its customer app."""
 
+import signal
 from pathlib import Path
 from typing import Annotated
 from uuid import UUID, uuid4
@@ -161,6 +162,8 @@ def generate_traffic(
     exit_on_termination_signals()
     with open_api_client(api_url) as client:
         TrafficGenerator(client, store_id, email, password).run_until_refused(interval)
+    # `npm run dev` stops the server and the app as soon as any of its commands exits.
+    signal.pause()
 
 
 def _upload_photo(customer: ApiClient, order_id: UUID, photo: Path) -> str:
