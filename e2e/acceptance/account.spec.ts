@@ -1,13 +1,14 @@
 import { getAccount, signIn } from '@jaras/api-client';
 
 import { createOwner, PASSWORD } from '../support/actors';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('switching to Arabic restarts right to left and tells the server', async ({ openApp }) => {
   const owner = await createOwner();
   const page = await openApp(owner, '/account');
 
-  await page.getByRole('button', { name: 'Language' }).click();
+  await clickButton(page, 'Language');
   await page.getByRole('radio', { name: 'العربية' }).click();
 
   await expect(page.getByRole('heading', { name: 'الحساب' })).toBeVisible();
@@ -21,7 +22,7 @@ test('an offline sign-out revokes the session after reconnecting', async ({ open
   await expect(page.getByText(owner.email)).toBeVisible();
   await context.setOffline(true);
 
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await clickButton(page, 'Sign out');
   await expect(page).toHaveURL('/sign-in');
   await context.setOffline(false);
 
@@ -32,12 +33,12 @@ test('an owner archives the store and deletes the account', async ({ openApp }) 
   const owner = await createOwner();
   const page = await openApp(owner, '/account');
 
-  await page.getByRole('button', { name: 'Delete account' }).click();
-  await page.getByRole('button', { name: 'Archive store: Bayt Al Shawarma' }).click();
+  await clickButton(page, 'Delete account');
+  await clickButton(page, 'Archive store: Bayt Al Shawarma');
   await page.getByRole('button', { name: 'Archive store', exact: true }).click();
   await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
-  await page.getByRole('button', { name: 'Delete account' }).click();
-  await page.getByRole('button', { name: 'Delete for good' }).click();
+  await clickButton(page, 'Delete account');
+  await clickButton(page, 'Delete for good');
 
   await expect(page).toHaveURL('/sign-in');
   await expect(signIn({ email: owner.email, password: PASSWORD })).rejects.toThrow(

@@ -1,6 +1,7 @@
 import { signIn } from '@jaras/api-client';
 
 import { createOwner } from '../support/actors';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { waitForMail } from '../support/mails';
 
@@ -14,11 +15,11 @@ test('a password reset signs this phone in and the other one out', async ({
   const page = await openApp(null);
 
   await page.getByLabel('E-mail').fill(owner.email);
-  await page.getByRole('button', { name: 'Forgot password?' }).click();
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await clickButton(page, 'Forgot password?');
+  await clickButton(page, 'Send code');
   await page.getByLabel('Code from the e-mail').fill((await waitForMail(owner.email)).code);
   await page.getByLabel('New password').fill('another-password');
-  await page.getByRole('button', { name: 'Save and sign in' }).click();
+  await clickButton(page, 'Save and sign in');
 
   await expect(page.getByRole('tab', { name: 'Products' })).toBeVisible();
   await expect(otherPage).toHaveURL('/sign-in');

@@ -1,7 +1,7 @@
 import * as api from '@jaras/api-client';
-import type { Page } from '@playwright/test';
 
 import { createCustomer, createOwner, createStaff, submitOrder } from '../support/actors';
+import { clickButton, getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { getStoreClock, parseDayHours, pickValue, saveWeek } from '../support/hours';
 
@@ -13,25 +13,21 @@ function getNoonTimeZone() {
   return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
 }
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name });
-}
-
 test('a split, overnight week refuses a customer between its intervals', async ({ openApp }) => {
   const owner = await createOwner({ timezone: getNoonTimeZone() });
   const customer = await createCustomer();
   const expectedDay = parseDayHours('08:00-11:30 13:30-02:00');
   const page = await openApp(owner, '/store');
 
-  await getButton(page, 'Working hours').click();
-  await getButton(page, 'Set the whole week').click();
-  await getButton(page, 'Add hours after a break').click();
+  await clickButton(page, 'Working hours');
+  await clickButton(page, 'Set the whole week');
+  await clickButton(page, 'Add hours after a break');
   for (const [index, { opens, closes }] of expectedDay.intervals.entries()) {
     await pickValue(getButton(page, /^Opens/).nth(index), opens);
     await pickValue(getButton(page, /^Closes/).nth(index), closes);
   }
   await expect(getButton(page, /^Closes next day/)).toBeVisible();
-  await getButton(page, 'Save for 7 days').click();
+  await clickButton(page, 'Save for 7 days');
 
   await expect(page.getByText('Closed, opens today at 1:30 PM').last()).toBeVisible();
   const { days } = await api.getWeeklyHours(owner.storeId, owner.request);
@@ -48,12 +44,12 @@ test('a status change reaches a second device and customers', async ({
   const staffPage = await openSecondDevice(await createStaff(owner, ['orders']));
   await expect(getButton(staffPage, 'Store status: Open')).toBeVisible();
 
-  await getButton(ownerPage, 'Store status: Open').click();
-  await getButton(ownerPage, 'Closed, Rest of today').click();
+  await clickButton(ownerPage, 'Store status: Open');
+  await clickButton(ownerPage, 'Closed, Rest of today');
   await expect(staffPage.getByText('Closed until 12:00 AM')).toBeVisible();
   await expect(submitOrder(customer, owner)).rejects.toMatchObject(STORE_CLOSED);
 
-  await getButton(staffPage, 'Store status: Closed').click();
+  await clickButton(staffPage, 'Store status: Closed');
   await staffPage.getByRole('radio', { name: 'Open' }).click();
   await expect(getButton(ownerPage, 'Store status: Open')).toBeVisible();
   await expect(submitOrder(customer, owner)).resolves.toMatchObject({ status: 'new' });
@@ -75,17 +71,17 @@ test('special hours close the store until they are deleted', async ({ openApp })
   const [owner, customer] = await Promise.all([createOwner(), createCustomer()]);
   const page = await openApp(owner, '/settings/hours');
 
-  await getButton(page, 'Add special hours').click();
-  await getButton(page, 'Eid al-Fitr').click();
+  await clickButton(page, 'Add special hours');
+  await clickButton(page, 'Eid al-Fitr');
   await pickValue(getButton(page, /^First day/), getStoreClock().date);
   await pickValue(getButton(page, /^Last day/), getStoreClock(48).date);
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
   await expect(page.getByText('Special hours apply: Eid al-Fitr')).toBeVisible();
   await expect(submitOrder(customer, owner)).rejects.toMatchObject(STORE_CLOSED);
 
-  await getButton(page, 'Eid al-Fitr').click();
-  await getButton(page, 'Delete special hours').click();
-  await getButton(page, /^Delete$/).click();
+  await clickButton(page, 'Eid al-Fitr');
+  await clickButton(page, 'Delete special hours');
+  await clickButton(page, /^Delete$/);
   await expect(page.getByText('Nothing planned')).toBeVisible();
   await expect(submitOrder(customer, owner)).resolves.toMatchObject({ status: 'new' });
 });

@@ -1,6 +1,7 @@
 import * as api from '@jaras/api-client';
 
 import { createCustomer, createOwner, submitOrder } from '../support/actors';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('the usual and busy minutes change the suggestion', async ({ openApp }) => {
@@ -8,9 +9,9 @@ test('the usual and busy minutes change the suggestion', async ({ openApp }) => 
   await api.setStoreStatus(owner.storeId, { status: 'busy' }, owner.request);
   const page = await openApp(owner, '/settings/preparation');
 
-  await page.getByRole('button', { name: 'Increase Usual time' }).click();
-  await page.getByRole('button', { name: 'Increase Extra while busy' }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Increase Usual time');
+  await clickButton(page, 'Increase Extra while busy');
+  await clickButton(page, 'Save');
 
   await expect(page.getByText('Saved')).toBeVisible();
   const { small } = await api.getPrepSuggestions(owner.storeId, owner.request);
@@ -23,8 +24,8 @@ test('automatic rejection applies to an order that is already waiting', async ({
   const page = await openApp(owner, '/settings/preparation');
 
   await page.getByRole('switch', { name: 'Reject unanswered orders' }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('button', { name: 'Save and apply' }).click();
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Save and apply');
 
   await expect(page.getByText('Saved')).toBeVisible();
   const { autoRejectAt } = await api.getOrder(id, owner.request);

@@ -9,6 +9,7 @@ import {
   type Member,
   submitOrder,
 } from '../support/actors';
+import { clickButton, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { acceptOrder } from '../support/orders';
 import { getPicturePath } from '../support/photos';
@@ -59,10 +60,10 @@ test('acceptance 7: discount', async ({ openApp }) => {
   const product = await addProduct(owner, { price: '50' });
   const page = await openApp(owner, '/products');
   await page.getByText(product.name).click();
-  await page.getByRole('tab', { name: 'Percent' }).click();
+  await openTab(page, 'Percent');
 
   await page.getByLabel('Percent off').fill('95');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
   await expect(page.getByText('The discount can be 90% at most.')).toBeVisible();
   expect((await api.getProduct(product.id, owner.request)).discountType).toBe('none');
 
@@ -102,7 +103,7 @@ test('quick stock taps and the availability switch reach another phone', async (
   await page.getByRole('button', { name: 'Increase stock' }).click({ clickCount: 9 });
   await page.getByRole('button', { name: 'Decrease stock' }).click({ clickCount: 2 });
   await page.getByRole('switch').click();
-  await page.getByRole('button', { name: 'For the rest of today' }).click();
+  await clickButton(page, 'For the rest of today');
 
   await expect(secondPage.getByText('Back tomorrow at 12:00 AM')).toBeVisible();
   await expect(secondPage.getByText('67', { exact: true })).toBeVisible();
@@ -117,7 +118,7 @@ test('a failed image upload keeps the form and succeeds on retry', async ({ open
   await page.route('**/media', (route) => route.abort(), { times: 1 });
 
   await addProductPhotos(page, t, [getPicturePath('chicken-wrap')]);
-  await page.getByRole('button', { name: 'Retry upload' }).click();
+  await clickButton(page, 'Retry upload');
   await saveProduct(page);
 
   expect(await api.getProduct(product.id, owner.request)).toMatchObject({

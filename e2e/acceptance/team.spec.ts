@@ -8,6 +8,7 @@ import {
   PASSWORD,
   submitOrder,
 } from '../support/actors';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { waitForMail } from '../support/mails';
 
@@ -27,41 +28,41 @@ test('invite, join, permission change and removal on two devices', async ({
   const staffPage = await openSecondDevice(null);
 
   await test.step('the owner e-mails an invite', async () => {
-    await ownerPage.getByRole('button', { name: 'Invite someone' }).click();
-    await ownerPage.getByRole('button', { name: 'Create invite code' }).click();
+    await clickButton(ownerPage, 'Invite someone');
+    await clickButton(ownerPage, 'Create invite code');
     await ownerPage.getByLabel('Their e-mail').fill(staffEmail);
-    await ownerPage.getByRole('button', { name: 'Send by e-mail' }).click();
+    await clickButton(ownerPage, 'Send by e-mail');
     await expect(ownerPage.getByText(`Last sent to ${staffEmail}`)).toBeVisible();
   });
 
   await test.step('a new user pastes the e-mail and joins', async () => {
-    await staffPage.getByRole('button', { name: 'I have an invite code' }).click();
+    await clickButton(staffPage, 'I have an invite code');
     await staffPage
       .getByRole('textbox', { name: 'Invite code' })
       .fill((await waitForMail(staffEmail)).body);
     await staffPage.getByRole('textbox', { name: 'Your name' }).fill('Omar');
     await staffPage.getByRole('textbox', { name: 'E-mail' }).fill(staffEmail);
     await staffPage.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
-    await staffPage.getByRole('button', { name: 'Join the store' }).click();
+    await clickButton(staffPage, 'Join the store');
     await expect(staffPage.getByRole('tab', { name: 'Reviews' })).toBeVisible();
     await expect(staffPage.getByRole('tab', { name: 'Finance' })).toBeHidden();
     await expect.poll(() => readStoredData(staffPage)).toContain(order.id);
   });
 
   await test.step("the member's tabs follow a permission change", async () => {
-    await ownerPage.getByRole('button', { name: 'Back to the team' }).click();
-    await ownerPage.getByRole('button', { name: 'Omar' }).click();
+    await clickButton(ownerPage, 'Back to the team');
+    await clickButton(ownerPage, 'Omar');
     await ownerPage.getByRole('switch', { name: 'Finance' }).click();
     await ownerPage.getByRole('switch', { name: 'Reviews' }).click();
-    await ownerPage.getByRole('button', { name: 'Save' }).click();
+    await clickButton(ownerPage, 'Save');
     await expect(staffPage.getByText('You no longer have access to Reviews')).toBeVisible();
     await expect(staffPage.getByRole('tab', { name: 'Finance' })).toBeVisible();
     await expect(staffPage.getByRole('tab', { name: 'Reviews' })).toBeHidden();
   });
 
   await test.step('a removed member loses the store and its cached orders', async () => {
-    await ownerPage.getByRole('button', { name: 'Omar' }).click();
-    await ownerPage.getByRole('button', { name: 'Remove from team' }).click();
+    await clickButton(ownerPage, 'Omar');
+    await clickButton(ownerPage, 'Remove from team');
     await ownerPage.getByRole('button', { name: 'Remove', exact: true }).click();
     await expect(staffPage.getByText('You no longer have access to Bayt')).toBeVisible();
     await expect(staffPage).toHaveURL('/create-store');
@@ -76,13 +77,13 @@ test('a signed-in user joins a second store and leaves it', async ({ openApp }) 
   const page = await openApp(user, '/join-store');
 
   await page.getByLabel('Invite code').pressSequentially(code.toLowerCase());
-  await page.getByRole('button', { name: 'Join the store' }).click();
+  await clickButton(page, 'Join the store');
   await expect(page.getByRole('tab', { name: 'Products' })).toBeVisible();
   await page.goto('/account');
   await expect(page.getByRole('radio', { name: 'Noor Cafe' })).toBeChecked();
 
-  await page.getByRole('button', { name: 'Leave or archive a store' }).click();
-  await page.getByRole('button', { name: 'Leave store: Noor Cafe' }).click();
+  await clickButton(page, 'Leave or archive a store');
+  await clickButton(page, 'Leave store: Noor Cafe');
   await page.getByRole('button', { name: 'Leave store', exact: true }).click();
   await expect(page.getByText('You left Noor Cafe')).toBeVisible();
   expect((await api.getAccount(user.request)).memberships).toHaveLength(1);

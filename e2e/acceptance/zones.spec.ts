@@ -1,6 +1,7 @@
 import { createZone } from '@jaras/api-client';
 
 import { createCustomer, createOwner, submitOrder } from '../support/actors';
+import { clickButton, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { tapMap, TRIANGLE_OFFSETS } from '../support/zones';
 
@@ -8,12 +9,12 @@ test('acceptance 10: zone', async ({ openApp, t }) => {
   const [owner, customer] = await Promise.all([createOwner(), createCustomer()]);
   const page = await openApp(owner, '/settings/zones');
 
-  await page.getByRole('button', { name: 'Draw a zone' }).click();
+  await clickButton(page, 'Draw a zone');
   await tapMap(page.getByLabel(t('zones.editor.map')), ...TRIANGLE_OFFSETS);
-  await page.getByRole('button', { name: 'Next: name and fee' }).click();
+  await clickButton(page, 'Next: name and fee');
   await page.getByLabel('Zone name').fill('Al Olaya');
   await page.getByLabel('Delivery fee').fill('5');
-  await page.getByRole('button', { name: 'Save zone' }).click();
+  await clickButton(page, 'Save zone');
   await expect(page.getByText('Fee SAR 5.00')).toBeVisible();
 
   const delivery = { fulfilment: 'delivery', addressText: 'Tahlia Street', lng: 46.701 } as const;
@@ -40,20 +41,20 @@ test('dragging a vertex changes the result of checking a point', async ({ openAp
   );
   const page = await openApp(owner, '/settings/zones');
   async function checkWesternPoint() {
-    await page.getByRole('tab', { name: 'Check a point' }).click();
+    await openTab(page, 'Check a point');
     await tapMap(page.getByLabel(t('zones.map')), [-90, 0]);
   }
   await checkWesternPoint();
   await expect(page.getByText('No delivery here')).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Zones' }).click();
+  await openTab(page, 'Zones');
   await page.getByText('Al Olaya').click();
   await page.getByTestId('map-point-vertex-2').dragTo(page.getByLabel(t('zones.editor.map')), {
     targetPosition: { x: 45, y: 170 },
     force: true,
   });
-  await page.getByRole('button', { name: 'Next: name and fee' }).click();
-  await page.getByRole('button', { name: 'Save zone' }).click();
+  await clickButton(page, 'Next: name and fee');
+  await clickButton(page, 'Save zone');
   await checkWesternPoint();
 
   await expect(page.getByText('Inside Al Olaya')).toBeVisible();

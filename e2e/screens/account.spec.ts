@@ -2,6 +2,7 @@ import { archiveStore, updateAccount } from '@jaras/api-client';
 
 import { createOwner, signInDemoOwner } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('account with two stores', async ({ openApp, t }) => {
@@ -25,7 +26,7 @@ test('account with two stores', async ({ openApp, t }) => {
     await page.getByRole('button', { name: t('common.back'), exact: true }).click();
   }
 
-  await page.getByRole('button', { name: t('account.language.title') }).click();
+  await clickButton(page, t('account.language.title'));
   await captureScreen(page, 'account-language');
 });
 
@@ -37,6 +38,13 @@ test('account with a long name and no store', async ({ openApp, t }) => {
   await expect(page.getByText(t('account.stores.empty'))).toBeVisible();
   await captureScreen(page, 'account-no-store');
 
-  await page.getByRole('button', { name: t('account.deletion.title') }).click();
+  await clickButton(page, t('account.deletion.title'));
   await captureScreen(page, 'account-delete');
+});
+
+test('archiving a store with a long name', async ({ openApp, t }) => {
+  const owner = await createOwner({ name: 'Abu Khalid Damascene Grill and Shawarma House' });
+  const page = await openApp(owner, '/account/leave-store');
+  await clickButton(page, t('account.archive.label'));
+  await captureScreen(page, 'account-archive-confirmation');
 });

@@ -1,5 +1,6 @@
 import { createEmailAddress, PASSWORD } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('sign in', async ({ openApp, t }) => {
@@ -10,7 +11,7 @@ test('sign in', async ({ openApp, t }) => {
 
 test('create account with errors', async ({ openApp, t }) => {
   const page = await openApp(null, '/create-account');
-  await page.getByRole('button', { name: t('auth.createAccount.submit') }).click();
+  await clickButton(page, t('auth.createAccount.submit'));
   await expect(page.getByText(t('validation.required'))).toBeVisible();
   await captureScreen(page, 'create-account-errors');
 });
@@ -25,7 +26,7 @@ test('redeem an invite', async ({ openApp, t }) => {
   await page.getByRole('switch').click();
   await page.getByRole('textbox', { name: t('auth.email') }).fill(createEmailAddress());
   await page.getByRole('textbox', { name: t('auth.password') }).fill(PASSWORD);
-  await page.getByRole('button', { name: t('auth.invite.submit') }).click();
+  await clickButton(page, t('auth.invite.submit'));
   await expect(page.getByText(t('errors.invalid_invite'))).toBeVisible();
   await captureScreen(page, 'redeem-invite-error');
 });
@@ -35,9 +36,9 @@ test('reset a password', async ({ openApp, t }) => {
   await page.getByRole('textbox', { name: t('auth.email') }).fill(createEmailAddress());
   await captureScreen(page, 'reset-request');
 
-  await page.getByRole('button', { name: t('auth.resetRequest.submit') }).click();
+  await clickButton(page, t('auth.resetRequest.submit'));
   await page.getByLabel(t('auth.code.reset')).fill('0429');
-  await page.getByRole('button', { name: t('auth.reset.submit') }).click();
+  await clickButton(page, t('auth.reset.submit'));
   await expect(page.getByText(t('auth.code.incomplete'))).toBeVisible();
   await captureScreen(page, 'reset-password-errors');
 });

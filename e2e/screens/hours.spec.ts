@@ -2,6 +2,7 @@ import * as api from '@jaras/api-client';
 
 import { createOwner, createStaff, signInDemoOwner } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
+import { clickButton, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { getStoreClock, parseDayHours, pickValue, saveWeek } from '../support/hours';
 
@@ -40,7 +41,7 @@ test('store tab', async ({ openApp, t }) => {
   await expect(page.getByText(t('store.menu.fulfilment.both'))).toBeVisible();
   await captureScreen(page, 'store-tab');
 
-  await page.getByRole('tab', { name: t('hours.status.busy') }).click();
+  await openTab(page, t('hours.status.busy'));
   await captureScreen(page, 'store-tab-busy-sheet');
 });
 
@@ -68,7 +69,7 @@ test('store status', async ({ openApp, t }) => {
   await captureScreen(page, 'status-sheet-offline');
 
   await page.getByRole('button', { name: t('common.close'), exact: true }).click();
-  await page.getByRole('tab', { name: t('common.tabs.store') }).click();
+  await openTab(page, t('common.tabs.store'));
   await captureScreen(page, 'store-tab-offline');
 });
 
@@ -79,10 +80,10 @@ test('working hours and editors', async ({ openApp, t, language }) => {
   await page.getByText(LONG_NAME).scrollIntoViewIfNeeded();
   await captureScreen(page, 'hours-special-list');
 
-  await page.getByRole('button', { name: 'Ramadan' }).click();
+  await clickButton(page, 'Ramadan');
   await expect(page.getByText(t('hours.special.hours'))).toBeVisible();
   await captureScreen(page, 'hours-special-editor');
-  await page.getByRole('button', { name: t('common.back') }).click();
+  await clickButton(page, t('common.back'));
 
   await page.getByRole('button', { name: language === 'ar' ? 'الجمعة' : 'Friday' }).click();
   await expect(page.getByText(t('hours.day.copyTo'))).toBeVisible();
@@ -98,12 +99,12 @@ test('working hours of a new store', async ({ openApp, t }) => {
   await expect(page.getByText(t('hours.special.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'hours-new-store');
 
-  await page.getByRole('button', { name: t('hours.week.setAll') }).click();
+  await clickButton(page, t('hours.week.setAll'));
   await captureScreen(page, 'hours-whole-week');
-  await page.getByRole('button', { name: t('common.back') }).click();
+  await clickButton(page, t('common.back'));
 
-  await page.getByRole('button', { name: t('hours.special.add') }).click();
-  await page.getByRole('button', { name: t('common.save') }).click();
+  await clickButton(page, t('hours.special.add'));
+  await clickButton(page, t('common.save'));
   await expect(page.getByText(t('validation.required'))).toBeVisible();
   await captureScreen(page, 'hours-special-errors');
 });

@@ -1,5 +1,6 @@
 import { createOwner, signInDemoOwner } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('preparation time with history', async ({ openApp, t }) => {
@@ -18,6 +19,13 @@ test('preparation time of a new store', async ({ openApp, t }) => {
   await page.getByRole('switch').click();
   await captureScreen(page, 'preparation-auto-reject');
 
-  await page.getByRole('button', { name: t('common.save') }).click();
+  await clickButton(page, t('common.save'));
   await captureScreen(page, 'preparation-confirmation');
+});
+
+test('preparation statistics that fail to load', async ({ openApp, page, t }) => {
+  await page.route('**/prep-stats', (route) => route.abort());
+  await openApp(await createOwner(), '/settings/preparation');
+  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await captureScreen(page, 'preparation-error');
 });

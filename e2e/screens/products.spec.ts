@@ -9,6 +9,7 @@ import {
   submitOrder,
 } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { getPicturePath } from '../support/photos';
 import { addCategories, addProductPhotos, dragCategory } from '../support/products';
@@ -47,16 +48,16 @@ test('failed and empty catalog', async ({ openApp, page, t }) => {
   await captureScreen(page, 'products-error');
 
   await page.unrouteAll();
-  await page.getByRole('button', { name: t('common.retry') }).click();
+  await clickButton(page, t('common.retry'));
   await expect(page.getByText(t('products.empty.title'))).toBeVisible();
   await captureScreen(page, 'products-empty');
 
-  await page.getByRole('button', { name: t('products.categories.title') }).click();
+  await clickButton(page, t('products.categories.title'));
   await captureScreen(page, 'categories-empty');
-  await page.getByRole('button', { name: t('common.back') }).click();
+  await clickButton(page, t('common.back'));
 
-  await page.getByRole('button', { name: t('products.empty.action') }).click();
-  await page.getByRole('button', { name: t('common.save') }).click();
+  await clickButton(page, t('products.empty.action'));
+  await clickButton(page, t('common.save'));
   await captureScreen(page, 'product-new-errors');
 });
 
@@ -95,7 +96,7 @@ test('product editor', async ({ openApp, language, t }) => {
   await captureScreen(page, 'product-edit-pricing');
   await scrollToHeading(page, t('products.editor.stock'));
   await captureScreen(page, 'product-edit-stock');
-  await page.getByRole('button', { name: t('products.editor.delete') }).click();
+  await clickButton(page, t('products.editor.delete'));
   await captureScreen(page, 'product-delete');
 });
 
@@ -115,9 +116,9 @@ test('categories', async ({ openApp, language, t }) => {
 
   await page.getByText('Wraps').click();
   await captureScreen(page, 'category-actions');
-  await page.getByRole('button', { name: t('products.categories.rename') }).click();
+  await clickButton(page, t('products.categories.rename'));
   await page.getByRole('textbox').fill('Sides');
-  await page.getByRole('button', { name: t('common.save') }).click();
+  await clickButton(page, t('common.save'));
   await expect(page.getByText(t('errors.category_name_taken'))).toBeVisible();
   await captureScreen(page, 'category-rename');
 });

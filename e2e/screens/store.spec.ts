@@ -1,47 +1,35 @@
-import { getAccount, registerUser } from '@jaras/api-client';
-
-import {
-  addProduct,
-  createEmailAddress,
-  createOwner,
-  PASSWORD,
-  signInDemoOwner,
-} from '../support/actors';
+import { addProduct, createOwner, createUser, signInDemoOwner } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { tapMap } from '../support/zones';
 
 test('create store', async ({ openApp, t }) => {
-  const { token } = await registerUser({
-    email: createEmailAddress(),
-    password: PASSWORD,
-    displayName: 'Huda',
-  });
-  const { user } = await getAccount({ headers: { Authorization: `Bearer ${token}` } });
-  const page = await openApp({ token, id: user.id });
+  const page = await openApp(await createUser());
   await expect(page.getByText(t('store.create.title'))).toBeVisible();
   await captureScreen(page, 'store-create');
 
-  await page.getByRole('button', { name: t('store.create.submit') }).click();
+  await clickButton(page, t('store.create.submit'));
   await captureScreen(page, 'store-create-errors');
 
-  await page.getByRole('button', { name: t('store.details.category') }).click();
+  await clickButton(page, t('store.details.category'));
   await captureScreen(page, 'store-category');
   await page.getByRole('radio').first().click();
 
-  await page.getByRole('button', { name: t('store.pin.set') }).click();
+  await clickButton(page, t('store.pin.set'));
+  await captureScreen(page, 'store-pin-empty');
   await tapMap(page.getByLabel(t('store.pin.map')), [0, 0]);
   await captureScreen(page, 'store-pin');
-  await page.getByRole('button', { name: t('store.pin.confirm') }).click();
+  await clickButton(page, t('store.pin.confirm'));
 
-  await page.getByRole('button', { name: t('store.region.timeZone') }).click();
+  await clickButton(page, t('store.region.timeZone'));
   await captureScreen(page, 'store-time-zones');
   await page.getByLabel(t('store.region.searchTimeZones')).fill('dubai');
   await page.getByRole('radio').click();
   await page.getByText(t('errors.currency_locked')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'store-create-region');
 
-  await page.getByRole('button', { name: t('store.region.currency') }).click();
+  await clickButton(page, t('store.region.currency'));
   await page.getByLabel(t('store.region.searchCurrencies')).fill('dinar');
   await captureScreen(page, 'store-currencies');
 });
@@ -50,6 +38,11 @@ test('store profile', async ({ openApp, t, context }) => {
   const page = await openApp(await signInDemoOwner(), '/settings/profile');
   await expect(page.getByLabel(t('store.details.name'))).toBeVisible();
   await captureScreen(page, 'store-profile');
+
+  await page.getByLabel(t('store.details.name')).fill('Dar Al Shawarma');
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+  await captureScreen(page, 'store-profile-discard');
+  await clickButton(page, t('common.discard.cancel'));
 
   await context.setOffline(true);
   await expect(page.getByText(t('store.offline'))).toBeVisible();

@@ -1,5 +1,6 @@
 import { createOwner, signInDemoOwner } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('team of the demo store', async ({ openApp, t, context }) => {
@@ -9,15 +10,21 @@ test('team of the demo store', async ({ openApp, t, context }) => {
   await expect(inviteRow).toBeVisible();
   await captureScreen(page, 'team');
 
-  await page.getByRole('button', { name: 'Yousef Karim' }).click();
+  await clickButton(page, 'Yousef Karim');
   await captureScreen(page, 'team-member');
+  await clickButton(page, t('team.removal.label'));
+  await captureScreen(page, 'team-removal-confirmation');
+  await clickButton(page, t('common.cancel'));
   await backButton.click();
 
   await inviteRow.click();
   await captureScreen(page, 'team-invite');
+  await clickButton(page, t('team.revocation.label'));
+  await captureScreen(page, 'team-revocation-confirmation');
+  await clickButton(page, t('team.revocation.cancel'));
   await backButton.click();
 
-  await page.getByRole('button', { name: t('team.newInvite.title') }).click();
+  await clickButton(page, t('team.newInvite.title'));
   await captureScreen(page, 'team-new-invite');
   await backButton.click();
 
@@ -25,10 +32,10 @@ test('team of the demo store', async ({ openApp, t, context }) => {
   await captureScreen(page, 'team-offline');
   await context.setOffline(false);
 
-  await page.getByRole('button', { name: t('team.transfer.label') }).click();
+  await clickButton(page, t('team.transfer.label'));
   await page.getByRole('radio', { name: 'ريم العتيبي' }).click();
   await captureScreen(page, 'team-transfer');
-  await page.getByRole('button', { name: t('team.transfer.label') }).click();
+  await clickButton(page, t('team.transfer.label'));
   await captureScreen(page, 'team-transfer-confirmation');
 });
 
@@ -39,7 +46,7 @@ test('team that fails to load, and then is empty', async ({ openApp, page, t }) 
   await captureScreen(page, 'team-error');
 
   await page.unrouteAll();
-  await page.getByRole('button', { name: t('common.retry') }).click();
+  await clickButton(page, t('common.retry'));
   await expect(page.getByText(t('team.empty.title'))).toBeVisible();
   await captureScreen(page, 'team-empty');
 });

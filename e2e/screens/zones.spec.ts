@@ -2,6 +2,7 @@ import { updateStore } from '@jaras/api-client';
 
 import { createOwner, signInDemoOwner } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
+import { clickButton, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { tapMap, TRIANGLE_OFFSETS } from '../support/zones';
 
@@ -10,12 +11,12 @@ test('zone list and point check', async ({ openApp, t, context }) => {
   await expect(page.getByText('Al Wurud')).toBeVisible();
   await captureScreen(page, 'zones-list');
 
-  await page.getByRole('tab', { name: t('zones.check.title') }).click();
+  await openTab(page, t('zones.check.title'));
   await tapMap(page.getByLabel(t('zones.map')), [60, 10]);
   await expect(page.getByText('السليمانية')).toBeVisible();
   await captureScreen(page, 'zones-check');
 
-  await page.getByRole('tab', { name: t('zones.list') }).click();
+  await openTab(page, t('zones.list'));
   await page.getByText('Al Olaya').click();
   await page.getByTestId('map-point-vertex-2').click();
   await context.setOffline(true);
@@ -29,12 +30,12 @@ test('first zone', async ({ openApp, t }) => {
   await expect(page.getByText(t('zones.empty.title'))).toBeVisible();
   await captureScreen(page, 'zones-empty');
 
-  await page.getByRole('button', { name: t('zones.add') }).click();
+  await clickButton(page, t('zones.add'));
   await tapMap(page.getByLabel(t('zones.editor.map')), ...TRIANGLE_OFFSETS, [130, -60]);
   await captureScreen(page, 'zones-crossing');
 
-  await page.getByRole('button', { name: t('common.undo') }).click();
-  await page.getByRole('button', { name: t('zones.editor.next') }).click();
+  await clickButton(page, t('common.undo'));
+  await clickButton(page, t('zones.editor.next'));
   await page
     .getByLabel(t('zones.form.name'))
     .fill('King Abdullah Financial District and the northern ring road');
@@ -42,10 +43,19 @@ test('first zone', async ({ openApp, t }) => {
   await page.getByLabel(t('store.fulfilment.minOrder')).fill('1500000');
   await captureScreen(page, 'zones-terms');
 
-  await page.getByRole('button', { name: t('zones.form.save') }).click();
+  await clickButton(page, t('zones.form.save'));
   await updateStore(owner.storeId, { selfDeliveryEnabled: false }, owner.request);
   await expect(page.getByText(t('zones.deliveryOff'))).toBeVisible();
   await captureScreen(page, 'zones-delivery-off');
+
+  await clickButton(page, t('common.delete'));
+  await captureScreen(page, 'zones-delete');
+  await clickButton(page, t('common.cancel'));
+
+  await openTab(page, t('zones.check.title'));
+  await tapMap(page.getByLabel(t('zones.map')), [-150, -150]);
+  await expect(page.getByText(t('zones.check.undeliverable'))).toBeVisible();
+  await captureScreen(page, 'zones-check-outside');
 });
 
 test('zones that fail to load', async ({ openApp, page, t }) => {

@@ -22,17 +22,32 @@ export function createEmailAddress() {
   return `${randomUUID().slice(0, 8)}@example.com`;
 }
 
-async function loadMember(token: string) {
+async function loadUser(token: string) {
   const request = authorizeRequest(token);
-  const { user, memberships } = await api.getAccount(request);
-  return { ...user, token, request, storeId: memberships[0].storeId };
+  const { user } = await api.getAccount(request);
+  return { ...user, token, request };
+}
+
+async function loadMember(token: string) {
+  const user = await loadUser(token);
+  const { memberships } = await api.getAccount(user.request);
+  return { ...user, storeId: memberships[0].storeId };
+}
+
+export async function signInMember(email: string, password = PASSWORD) {
+  return loadMember((await api.signIn({ email, password })).token);
+}
+
+/** A registered user without a store. */
+export async function createUser() {
+  const registration = { email: createEmailAddress(), password: PASSWORD, displayName: 'Huda' };
+  return loadUser((await api.registerUser(registration)).token);
 }
 
 /** The owner of a new, empty store in Riyadh. */
 export async function createOwner(storeOverrides: Partial<api.StoreCreate> = {}) {
-  const registration = { email: createEmailAddress(), password: PASSWORD, displayName: 'Huda' };
-  const { token } = await api.registerUser(registration);
-  await api.createStore(
+  const user = await createUser();
+  const store = await api.createStore(
     {
       name: 'Bayt Al Shawarma',
       phone: '+966 11 555 0100',
@@ -44,9 +59,9 @@ export async function createOwner(storeOverrides: Partial<api.StoreCreate> = {})
       timezone: 'Asia/Riyadh',
       ...storeOverrides,
     },
-    authorizeRequest(token),
+    user.request,
   );
-  return loadMember(token);
+  return { ...user, storeId: store.id };
 }
 
 export async function createStaff(owner: Member, permissions: api.Permission[]) {
@@ -56,9 +71,8 @@ export async function createStaff(owner: Member, permissions: api.Permission[]) 
 }
 
 /** The owner of the seeded store. Tests share that store, so they must not change it. */
-export async function signInDemoOwner() {
-  const { token } = await api.signIn({ email: 'owner@example.com', password: 'jaras-demo' });
-  return loadMember(token);
+export function signInDemoOwner() {
+  return signInMember('owner@example.com', 'jaras-demo');
 }
 
 export async function createCustomer(name = 'Layla Hassan') {

@@ -3,14 +3,13 @@ import { minutesInHour } from 'date-fns/constants';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { StatTile } from '@/components/ui/StatTile';
 import { Tag } from '@/components/ui/Tag';
-import { colors } from '@/constants/theme';
 import { t } from '@/services/i18n';
 import { serializeMinutes } from '@/utils/hours/intervals';
 import { formatTimeRange } from '@/utils/hours/scheduleText';
@@ -18,19 +17,6 @@ import { formatPercent } from '@/utils/numberFormat';
 
 import { describeOrderCount, formatAverageMinutes } from './metricsText';
 import { PrepChart } from './PrepChart';
-
-function Metric({ label, value }: { label: string; value: string }): ReactNode {
-  return (
-    <View accessible style={styles.metric}>
-      <AppText variant="headline" isCentered isTabular>
-        {value}
-      </AppText>
-      <AppText variant="meta" color={colors.textMuted} isCentered>
-        {label}
-      </AppText>
-    </View>
-  );
-}
 
 function SlowHourRow({ metrics }: { metrics: HourlyPrepMetrics }): ReactNode {
   const opens = serializeMinutes(metrics.hour * minutesInHour);
@@ -61,12 +47,15 @@ export function PrepStatsSection({ stats }: { stats: PrepStats }): ReactNode {
     <>
       <Card>
         <View style={styles.metrics}>
-          <Metric label={t('preparation.stats.onTime')} value={formatPercent(stats.onTimeShare)} />
-          <Metric
+          <StatTile
+            label={t('preparation.stats.onTime')}
+            value={formatPercent(stats.onTimeShare)}
+          />
+          <StatTile
             label={t('preparation.stats.averagePromisedMinutes')}
             value={formatAverageMinutes(stats.averagePromisedMinutes)}
           />
-          <Metric
+          <StatTile
             label={t('preparation.stats.averageActualMinutes')}
             value={formatAverageMinutes(stats.averageActualMinutes)}
           />
@@ -91,4 +80,4 @@ export function PrepStatsSection({ stats }: { stats: PrepStats }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ metrics: { flexDirection: 'row' }, metric: { flex: 1 } });
+const styles = StyleSheet.create({ metrics: { flexDirection: 'row' } });

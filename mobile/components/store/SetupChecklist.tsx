@@ -14,20 +14,21 @@ import { colors, sizes, spacing } from '@/constants/theme';
 import { type SetupStep, useSetupSteps } from '@/hooks/store/useSetupSteps';
 import { t } from '@/services/i18n';
 
-const STEP_LINKS: Record<SetupStep['name'], { icon: Glyph; href: Href }> = {
-  hours: { icon: 'clock', href: '/settings/hours' },
-  product: { icon: 'package', href: '/catalog/new' },
-  zone: { icon: 'map', href: '/settings/zones' },
-  alerts: { icon: 'bell', href: '/account/alerts' },
+/** An open step leads straight to its editor, and a completed one to what was saved. */
+const STEP_LINKS: Record<SetupStep['name'], { icon: Glyph; href: Href; doneHref: Href }> = {
+  hours: { icon: 'clock', href: '/settings/day-hours', doneHref: '/settings/hours' },
+  product: { icon: 'package', href: '/catalog/new', doneHref: '/products' },
+  zone: { icon: 'map', href: '/settings/zones/new', doneHref: '/settings/zones' },
+  alerts: { icon: 'bell', href: '/account/alerts', doneHref: '/account/alerts' },
 };
 
 function SetupStepRow({ name, isDone }: SetupStep): ReactNode {
-  const { icon, href } = STEP_LINKS[name];
+  const { icon, href, doneHref } = STEP_LINKS[name];
   const title = t(`store.checklist.${name}.title`);
   return (
     <Touchable
       aria-label={isDone ? t('store.checklist.doneStep', { step: title }) : title}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(isDone ? doneHref : href)}
       style={styles.step}
     >
       <ListRow

@@ -16,10 +16,19 @@ beforeEach(() => {
   mockSetupProgress();
 });
 
-test('a step opens its screen', async () => {
+test('an open step leads to its editor', async () => {
   const app = await renderApp('/');
 
   await pressControl('Draw a delivery zone');
+
+  expect(app.getPathname()).toBe('/settings/zones/new');
+});
+
+test('a completed step leads to its list', async () => {
+  mockSetupProgress({ hasZone: true });
+  const app = await renderApp('/');
+
+  await pressControl('Draw a delivery zone: done');
 
   expect(app.getPathname()).toBe('/settings/zones');
 });

@@ -6,6 +6,7 @@ import { ZoneEditor } from '@/components/zones/ZoneEditor';
 import { ZoneSettingsScreen } from '@/components/zones/ZoneSettingsScreen';
 import { useZones } from '@/hooks/zones/useZones';
 import { t } from '@/services/i18n';
+import { navigateBack } from '@/utils/navigation';
 
 export default function EditZoneScreen(): ReactNode {
   const { zoneId } = useLocalSearchParams<{ zoneId: string }>();
@@ -16,7 +17,12 @@ export default function EditZoneScreen(): ReactNode {
         zone ? (
           <ZoneEditor store={store} zones={zones} zone={zone} />
         ) : (
-          <EmptyState icon="map" title={t('zones.missing.title')} hint={t('zones.missing.hint')} />
+          <EmptyState
+            icon="map"
+            title={t('zones.missing.title')}
+            hint={t('zones.missing.hint')}
+            action={{ label: t('common.back'), onPress: navigateBack }}
+          />
         )
       }
     </ZoneSettingsScreen>
