@@ -33,7 +33,7 @@ const NAME_PRESETS = ['ramadan', 'eidAlFitr', 'eidAlAdha', 'nationalDay'] as con
 export function SpecialHoursForm({ specialHours }: { specialHours?: SpecialHoursRead }): ReactNode {
   const today = getToday(useMembership().storeTimezone);
   const isOffline = useIsOffline();
-  const save = useSpecialHoursSave(specialHours?.id);
+  const save = useSpecialHoursSave(specialHours);
   const deletion = useSpecialHoursDeletion();
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(specialHoursSchema),

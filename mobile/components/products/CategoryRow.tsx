@@ -38,7 +38,7 @@ export function CategoryRow({
     const drag = activeDrag.get();
     return drag?.categoryId === id ? drag.top : null;
   });
-  const restingTop = useDerivedValue(() => {
+  const targetTop = useDerivedValue(() => {
     const drag = activeDrag.get();
     const categoryIds = drag ? moveCategory(order.get(), drag.categoryId, drag.index) : order.get();
     // `order` receives a new category one frame after its row mounts.
@@ -50,7 +50,7 @@ export function CategoryRow({
       zIndex: top === null ? 0 : 1,
       borderColor: top === null ? colors.cardBorder : tones.amber.border,
       transform: [
-        { translateY: top ?? withTiming(restingTop.get(), { duration: SHIFT_DURATION_MS }) },
+        { translateY: top ?? withTiming(targetTop.get(), { duration: SHIFT_DURATION_MS }) },
       ],
     };
   });

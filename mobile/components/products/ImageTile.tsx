@@ -30,7 +30,7 @@ export function ImageTile({
   const number = index + 1;
   return (
     <Card style={[styles.tile, isCover && styles.cover]}>
-      <View style={styles.picture}>
+      <View style={styles.image}>
         <Image
           source={uri}
           accessibilityLabel={t('products.images.photo', { number })}
@@ -65,7 +65,7 @@ export function ImageTile({
 const styles = StyleSheet.create({
   tile: { gap: 0, padding: 0, overflow: 'hidden' },
   cover: { borderColor: tones.amber.border },
-  picture: { aspectRatio: 1, backgroundColor: colors.mutedFill },
+  image: { aspectRatio: 1, backgroundColor: colors.mutedFill },
   coverTag: { position: 'absolute', top: 6, start: 6 },
   actions: { flexDirection: 'row', justifyContent: 'space-evenly' },
 });

@@ -11,7 +11,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useZoneSave } from '@/hooks/zones/useZones';
 import { t } from '@/services/i18n';
 import { createStorePoint } from '@/utils/store/pin';
-import { createDrawing, findOutlineProblem, reduceDrawing } from '@/utils/zones/drawing';
+import { createDrawing, findOutlineError, reduceDrawing } from '@/utils/zones/drawing';
 import { createPolygon, getVertices } from '@/utils/zones/geometry';
 import {
   createOutlineShapes,
@@ -79,7 +79,7 @@ export function ZoneEditor({ store, zones, zone }: ZoneEditorProps): ReactNode {
       <Button
         size="main"
         label={t('zones.editor.next')}
-        isDisabled={findOutlineProblem(drawing.vertices) !== undefined}
+        isDisabled={findOutlineError(drawing.vertices) !== undefined}
         onPress={() => setIsSheetOpen(true)}
       />
     </>

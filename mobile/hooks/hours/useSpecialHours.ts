@@ -14,9 +14,12 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { useMembership } from '@/context/AccountContext';
 import { PERSISTED_QUERY } from '@/services/queryPersistence';
+import { saveChanges } from '@/utils/changes';
 import { fetchAllPages } from '@/utils/pagination';
 
 import { refetchSchedule } from './refetchSchedule';
@@ -32,16 +35,18 @@ export function useSpecialHours(): UseQueryResult<SpecialHoursRead[]> {
   });
 }
 
-/** Creates special hours if `specialHoursId` is undefined, and otherwise updates them. */
+/** Saves the fields that differ from `specialHours`, or creates them if that is undefined. */
 export function useSpecialHoursSave(
-  specialHoursId: string | undefined,
+  specialHours: SpecialHoursRead | undefined,
 ): UseMutationResult<SpecialHoursRead, RequestFailure, SpecialHoursCreate> {
   const { storeId } = useMembership();
+  const [requestId] = useState(randomUUID);
   return useMutation({
-    mutationFn: (details) =>
-      specialHoursId
-        ? updateSpecialHours(specialHoursId, details)
-        : createSpecialHours(storeId, details),
+    async mutationFn(details) {
+      const savedHours =
+        specialHours ?? (await createSpecialHours(storeId, { ...details, requestId }));
+      return saveChanges(details, savedHours, updateSpecialHours);
+    },
     onSuccess: () => refetchSchedule(storeId),
   });
 }

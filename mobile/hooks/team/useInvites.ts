@@ -2,10 +2,10 @@ import {
   createInvite,
   emailInvite,
   getListInvitesQueryKey,
+  type InviteCreate,
   type InviteRead,
   type InviteRecipient,
   listInvites,
-  type Permission,
   type RequestFailure,
   revokeInvite,
 } from '@jaras/api-client';
@@ -20,6 +20,7 @@ import { useMembership } from '@/context/AccountContext';
 import { t } from '@/services/i18n';
 import { queryClient } from '@/services/queryClient';
 import { showSuccessMessage } from '@/stores/snackbar';
+import { upsertItem } from '@/utils/changes';
 import { fetchAllPages } from '@/utils/pagination';
 
 /** Shows a change at once. The refetch replaces any request that started before the change. */
@@ -41,11 +42,12 @@ export function useInvites(): UseQueryResult<InviteRead[]> {
   });
 }
 
-export function useInviteCreation(): UseMutationResult<InviteRead, RequestFailure, Permission[]> {
+export function useInviteCreation(): UseMutationResult<InviteRead, RequestFailure, InviteCreate> {
   const { storeId } = useMembership();
   return useMutation({
-    mutationFn: (permissions) => createInvite(storeId, { permissions }),
-    onSuccess: (invite) => updateCachedInvites(invite.storeId, (invites) => [invite, ...invites]),
+    mutationFn: (body) => createInvite(storeId, body),
+    onSuccess: (invite) =>
+      updateCachedInvites(invite.storeId, (invites) => upsertItem(invites, invite)),
   });
 }
 
@@ -56,9 +58,7 @@ export function useInviteEmail({
   return useMutation({
     mutationFn: (recipient) => emailInvite(id, recipient),
     onSuccess(sentInvite) {
-      updateCachedInvites(storeId, (invites) =>
-        invites.map((invite) => (invite.id === id ? sentInvite : invite)),
-      );
+      updateCachedInvites(storeId, (invites) => upsertItem(invites, sentInvite));
       showSuccessMessage(t('team.invite.emailSent'));
     },
   });

@@ -15,6 +15,8 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { useHasPermission, useMembership } from '@/context/AccountContext';
 import { refetchSetupProgress } from '@/hooks/store/useSetupProgress';
@@ -22,7 +24,7 @@ import { t } from '@/services/i18n';
 import { queryClient } from '@/services/queryClient';
 import { PERSISTED_QUERY } from '@/services/queryPersistence';
 import { showSuccessMessage } from '@/stores/snackbar';
-import { pickChanges, upsertItem } from '@/utils/changes';
+import { pickChanges, saveChanges, upsertItem } from '@/utils/changes';
 
 // A store has at most 100 zones, so one page holds them all.
 const PAGE_QUERY = { limit: 100 };
@@ -50,11 +52,12 @@ export function useZoneSave(
   originalZone: ZoneRead | undefined,
 ): UseMutationResult<ZoneRead, RequestFailure, ZoneCreate> {
   const { storeId } = useMembership();
+  const [requestId] = useState(randomUUID);
   return useMutation({
-    mutationFn: (values) =>
+    mutationFn: async (values) =>
       originalZone
         ? updateZone(originalZone.id, pickChanges(values, originalZone))
-        : createZone(storeId, values),
+        : saveChanges(values, await createZone(storeId, { ...values, requestId }), updateZone),
     onSuccess(savedZone) {
       updateCachedZones(storeId, (zones) => upsertItem(zones, savedZone));
       showSuccessMessage(t('zones.saved'));

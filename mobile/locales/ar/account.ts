@@ -3,7 +3,7 @@ import type { Arabic } from '../types';
 export const account: Arabic<'account'> = {
   title: 'الحساب',
   alertsHint: 'تأكد أن هاتفك يرنّ للطلبات',
-  departure: 'المغادرة والحذف',
+  exitHeading: 'المغادرة والحذف',
   version: 'جرس، الإصدار {{version}}',
   name: { title: 'تغيير الاسم', hint: 'يظهر هذا الاسم لفريقك.' },
   language: { title: 'اللغة', hint: 'يُعاد تشغيل جرس باللغة التي تختارها.' },

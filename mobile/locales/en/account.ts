@@ -1,7 +1,7 @@
 export const account = {
   title: 'Account',
   alertsHint: 'Make sure this phone rings for orders',
-  departure: 'Leave or delete',
+  exitHeading: 'Leave or delete',
   version: 'Jaras version {{version}}',
   name: { title: 'Change name', hint: 'Your team sees this name.' },
   language: { title: 'Language', hint: 'Jaras restarts in the language you choose.' },

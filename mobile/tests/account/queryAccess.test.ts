@@ -45,11 +45,16 @@ test('a former owner cannot read the team', () => {
   expect(canReadQuery([buildMembership({ role: 'staff' })], queryKey, [])).toBe(false);
 });
 
-test("a store's details need a membership but no permission", () => {
+describe("a store's details", () => {
   const queryKey = client.getGetStoreQueryKey(STORE_ID);
 
-  expect(canReadQuery([buildMembership({ permissions: [] })], queryKey, {})).toBe(true);
-  expect(canReadQuery([cafeMembership], queryKey, {})).toBe(false);
+  test('need no permission', () => {
+    expect(canReadQuery([buildMembership({ permissions: [] })], queryKey, {})).toBe(true);
+  });
+
+  test('need a membership', () => {
+    expect(canReadQuery([cafeMembership], queryKey, {})).toBe(false);
+  });
 });
 
 test.each([

@@ -14,6 +14,7 @@ import {
   receiveProductDeletion,
 } from '../support/products';
 import { pressControl, renderApp, setNetworkState } from '../support/renderApp';
+import { expectReusedRequestId } from '../support/retries';
 
 const DESCRIPTION_LABEL = 'Description (optional)';
 
@@ -59,8 +60,7 @@ test('a retried creation reuses its requestId and keeps the edits made since', a
   await fillField('Price', '55');
   await pressControl('Save');
 
-  const [firstBody, secondBody] = getRequestBodies('post', PRODUCTS_URL);
-  expect(secondBody.requestId).toBe(firstBody.requestId);
+  expectReusedRequestId(PRODUCTS_URL);
   expect(getRequestBodies('patch', PRODUCT_URL)).toEqual([{ price: '55.00' }]);
 });
 

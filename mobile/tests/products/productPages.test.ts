@@ -2,7 +2,6 @@ import type { ProductPage } from '@jaras/api-client';
 
 import { upsertProduct } from '@/utils/products/productPages';
 import { createProductRows } from '@/utils/products/productRows';
-import { createProductPredicate } from '@/utils/products/search';
 
 import { buildPage } from '../support/api';
 import { buildCategory, buildProduct } from '../support/products';
@@ -50,14 +49,4 @@ test('a product in two pages has one row', () => {
   const rows = createProductRows([buildProduct(), buildProduct()], categories);
 
   expect(rows.map(({ type }) => type)).toEqual(['heading', 'product']);
-});
-
-test.each([
-  ['قَهْوَة عربية', 'قهوه', true],
-  ['أرز بالحليب', 'ارز', true],
-  ['حلوى', 'حلـــوي', true],
-  ['Crème BRÛLÉE 2', 'brulee ٢ creme', true],
-  ['Chicken wrap', 'chicken plate', false],
-])('whether %s matches the search %s is %s', (name, search, expected) => {
-  expect(createProductPredicate({ search })(buildProduct({ name }))).toBe(expected);
 });

@@ -27,17 +27,25 @@ test.each(Object.entries(PATHS_BY_ROW))('%s opens %s', async (rowName, expectedP
   expect(app.getPathname()).toBe(expectedPath);
 });
 
-test.each<[Permission, boolean, string[]]>([
+describe.each<[Permission, boolean, string[]]>([
   ['products', false, ['Account']],
   ['orders', true, ['Account']],
   ['settings', true, ROW_NAMES.filter((name) => name !== 'Team')],
-])('staff with %s see only the permitted controls', async (permission, hasSwitch, expectedRows) => {
-  await renderApp('/store', {
-    memberships: [buildMembership({ role: 'staff', permissions: [permission] })],
+])('staff with %s', (permission, hasSwitch, expectedRows) => {
+  beforeEach(async () => {
+    const membership = buildMembership({ role: 'staff', permissions: [permission] });
+    await renderApp('/store', { memberships: [membership] });
   });
 
-  expect(ROW_NAMES.filter((name) => screen.queryByRole('button', { name }))).toEqual(expectedRows);
-  expect(screen.queryByRole('tab', { name: 'Busy' }) !== null).toBe(hasSwitch);
+  test('see only the permitted rows', () => {
+    expect(ROW_NAMES.filter((name) => screen.queryByRole('button', { name }))).toEqual(
+      expectedRows,
+    );
+  });
+
+  test('see the status switch only if they may use it', () => {
+    expect(screen.queryByRole('tab', { name: 'Busy' }) !== null).toBe(hasSwitch);
+  });
 });
 
 test('each row summarizes its current settings', async () => {

@@ -5,8 +5,9 @@ import { createPolygon } from '@/utils/zones/geometry';
 
 import { STORE_ID } from '../support/account';
 import { api, getRequestBodies } from '../support/api';
-import { fillFields } from '../support/fields';
+import { fillField, fillFields } from '../support/fields';
 import { pressControl, receiveFrame, renderApp } from '../support/renderApp';
+import { expectReusedRequestId } from '../support/retries';
 import {
   buildZone,
   dragMapPoint,
@@ -56,23 +57,32 @@ test("a drawn zone is sent as a closed ring with the store's default fee", async
   ];
   const polygon = { type: 'Polygon', coordinates: [ring] };
   expect(getRequestBodies('post', ZONES_URL)).toEqual([
-    { name: 'Al Malaz', fee: '5.00', minOrder: '0.00', polygon },
+    { name: 'Al Malaz', fee: '5.00', minOrder: '0.00', polygon, requestId: expect.any(String) },
   ]);
 });
 
-test('a zone whose save failed is listed after a retry', async () => {
+test('a saved zone is listed', async () => {
   await openEditor('Draw a zone');
-  api.onPost(ZONES_URL).reply(503);
   tapMap(...TRIANGLE);
-  await saveZone({ 'Zone name': 'Al Malaz' });
-  api
-    .onPost(ZONES_URL)
-    .reply(({ data }) => [200, buildZone({ ...JSON.parse(data), id: 'zone-2' })]);
 
-  await pressControl('Save zone');
+  await saveZone({ 'Zone name': 'Al Malaz' });
 
   expect(screen.getByText('Al Malaz')).toBeOnTheScreen();
-  expect(screen.getByText('2 zones')).toBeOnTheScreen();
+});
+
+test('a retried creation reuses its requestId and keeps the edits made since', async () => {
+  await openEditor('Draw a zone');
+  api.onPost(ZONES_URL).timeout();
+  tapMap(...TRIANGLE);
+  await saveZone({ 'Zone name': 'Al Malaz' });
+  const [firstBody] = getRequestBodies('post', ZONES_URL);
+  api.onPost(ZONES_URL).reply(200, buildZone({ ...firstBody, id: 'zone-2' }));
+
+  await fillField('Delivery fee', '9');
+  await pressControl('Save zone');
+
+  expectReusedRequestId(ZONES_URL);
+  expect(getRequestBodies('patch', '/zones/zone-2')).toEqual([{ fee: '9.00' }]);
 });
 
 test('crossing edges are drawn in red and block saving', async () => {

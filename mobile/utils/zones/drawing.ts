@@ -78,7 +78,7 @@ export function reduceDrawing(drawing: Drawing, action: DrawingAction): Drawing 
 }
 
 /** Returns why the server would refuse the outline, if it would. */
-export function findOutlineProblem(
+export function findOutlineError(
   vertices: Coordinate[],
 ): 'tooFewVertices' | 'collinear' | 'crossing' | undefined {
   if (vertices.length < MIN_VERTEX_COUNT) return 'tooFewVertices';

@@ -69,7 +69,7 @@ export default function AccountScreen(): ReactNode {
           onPress={requestSignOut}
         />
 
-        <SectionHeading title={t('account.departure')} />
+        <SectionHeading title={t('account.exitHeading')} />
         {activeMembership && (
           <NavigationRow
             icon="archive"

@@ -1,3 +1,5 @@
+import type { Permission } from '@jaras/api-client';
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -14,10 +16,20 @@ import { DEFAULT_INVITE_PERMISSIONS } from '@/utils/team/permissions';
 export default function NewInviteScreen(): ReactNode {
   const { storeName } = useMembership();
   const [permissions, setPermissions] = useState(DEFAULT_INVITE_PERMISSIONS);
+  const [requestId, setRequestId] = useState(randomUUID);
   const creation = useInviteCreation();
 
+  function changePermissions(selectedPermissions: Permission[]): void {
+    setPermissions(selectedPermissions);
+    // An invite cannot be edited, and a replayed one would grant the earlier permissions.
+    setRequestId(randomUUID());
+  }
+
   function submitInvite(): void {
-    creation.mutate(permissions, { onSuccess: ({ id }) => router.replace(`/team/invites/${id}`) });
+    creation.mutate(
+      { permissions, requestId },
+      { onSuccess: ({ id }) => router.replace(`/team/invites/${id}`) },
+    );
   }
 
   return (
@@ -31,7 +43,7 @@ export default function NewInviteScreen(): ReactNode {
           />
         }
       >
-        <PermissionToggles permissions={permissions} onChange={setPermissions} />
+        <PermissionToggles permissions={permissions} onChange={changePermissions} />
         <Notice tone="blue" icon="info" message={t('team.newInvite.hint')} />
       </ScrollBody>
     </Screen>
