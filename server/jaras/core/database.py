@@ -1,5 +1,6 @@
 """The connection pool and its transactions."""
 
+from asyncio import CancelledError
 from collections.abc import AsyncIterator
 from contextlib import AbstractAsyncContextManager, asynccontextmanager
 
@@ -25,6 +26,8 @@ _TRANSIENT_ERRORS = (
     # SQLAlchemy does not detect a disconnect while it initializes a new connection.
     asyncpg.InterfaceError,
     asyncpg.PostgresConnectionError,
+    # Raised between PostgreSQL's termination message and the closing of the socket.
+    asyncpg.InternalClientError,
 )
 
 
@@ -44,7 +47,7 @@ class Database:
             hide_parameters=True,
             json_deserializer=from_json,
         )
-        event.listen(self.engine.sync_engine, "handle_error", _abort_unresponsive_connection)
+        event.listen(self.engine.sync_engine, "handle_error", _abort_interrupted_connection)
         self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
 
     async def open_connection(self) -> asyncpg.Connection:
@@ -94,10 +97,12 @@ def _build_server_timeouts(timeout_seconds: float | None) -> dict[str, str]:
     }
 
 
-def _abort_unresponsive_connection(context: ExceptionContext) -> None:
-    """Skip the graceful close, which waits without a timeout, and invalidate the pool."""
-    if isinstance(context.original_exception, TimeoutError) and context.connection is not None:
+def _abort_interrupted_connection(context: ExceptionContext) -> None:
+    """Skip asyncpg's graceful close, which never ends if an interrupted statement gets no reply."""
+    error = context.original_exception
+    if isinstance(error, TimeoutError | CancelledError) and context.connection is not None:
         driver_connection: asyncpg.Connection = context.connection.connection.driver_connection
         driver_connection.terminate()
+    if isinstance(error, TimeoutError):
         # Documented as assignable, although the interface declares no slot for it.
         context.invalidate_pool_on_disconnect = True  # type: ignore[misc]

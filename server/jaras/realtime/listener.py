@@ -25,8 +25,9 @@ async def run_listener(context: ServerContext, hub: Hub) -> AsyncIterator[None]:
     try:
         yield
     finally:
-        task.cancel()
-        await asyncio.wait([task])
+        # Repeated, because a database error can replace the task's CancelledError.
+        while task.cancel():
+            await asyncio.wait([task], timeout=RECONNECT_DELAY_SECONDS)
 
 
 async def _maintain_listener(context: ServerContext, hub: Hub, attempt: asyncio.Event) -> None:

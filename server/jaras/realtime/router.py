@@ -66,7 +66,7 @@ async def _wait_for_close(context: ServerContext, hub: Hub, connection: Connecti
         try:
             await reauthorize_connection(context, hub, connection)
         except ServiceUnavailableError:
-            return CloseCode.TRY_AGAIN
+            connection.request_close(CloseCode.TRY_AGAIN)
 
 
 async def _receive_frames(
@@ -79,6 +79,9 @@ async def _receive_frames(
             return
         if reply := await handle_client_frame(context, connection, payload):
             connection.enqueue_frame(reply.model_dump_json())
+        # The error of a failed rollback can replace this task's CancelledError.
+        if connection.close_code.done():
+            return
     connection.request_close(CloseCode.NORMAL)
 
 

@@ -1,3 +1,4 @@
+import asyncio
 from contextlib import contextmanager
 
 import pytest
@@ -119,3 +120,20 @@ def test_connection_terminated_before_commit_is_unavailable(server):
 
     with pytest.raises(ServiceUnavailableError):
         server.run_transaction(terminate_own_connection)
+
+
+def test_statement_cancelled_during_outage_releases_its_connection(proxy, worker):
+    async def cancel_statement(context):
+        async def execute_statement():
+            async with context.database.open_transaction() as session:
+                await session.execute(text("SELECT 1"))
+                proxy.mode = ProxyMode.DISCARD
+                asyncio.get_running_loop().call_later(0.05, task.cancel)
+                await session.execute(text("SELECT 1"))
+
+        task = asyncio.create_task(execute_statement())
+        await asyncio.wait([task], timeout=5)
+
+    worker.run_job(cancel_statement)
+
+    assert worker.context.database.engine.pool.checkedout() == 0

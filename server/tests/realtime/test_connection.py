@@ -1,9 +1,14 @@
+import asyncio
 from datetime import timedelta
+from threading import Event
+from uuid import uuid4
 
 import pytest
 from websockets.exceptions import ConnectionClosed, InvalidStatus
 
+from jaras.core.errors import ServiceUnavailableError
 from tests.support.callers import STORE_DETAILS
+from tests.support.chat import send_message_frame
 from tests.support.client import ApiClient
 from tests.support.concurrency import wait_until
 
@@ -90,3 +95,23 @@ def test_lost_listener_closes_sockets(server, owner):
     wait_until(lambda: server.app.state.hub.is_listening)
 
     assert close_code == 1013
+
+
+def test_socket_closes_when_a_failed_rollback_masks_cancellation(owner, monkeypatch):
+    send_started = Event()
+
+    async def fail_on_cancellation(*_arguments):
+        try:
+            send_started.set()
+            await asyncio.Future()
+        finally:
+            raise ServiceUnavailableError("The rollback failed")
+
+    monkeypatch.setattr("jaras.realtime.client_frames.load_participant", fail_on_cancellation)
+
+    with owner.open_socket() as socket:
+        send_message_frame(socket, {"id": str(uuid4())})
+        wait_until(send_started.is_set)
+        owner.post("/auth/logout")
+
+        assert receive_close_code(socket) == 4401
