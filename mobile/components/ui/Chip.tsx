@@ -36,7 +36,7 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={15} color={color} />}
-      <AppText variant="meta" weight={600} color={color}>
+      <AppText variant="meta" weight={600} color={color} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
+  label: { flexShrink: 1 },
   selected: { borderColor: tones.amber.border, backgroundColor: tones.amber.fill },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
   rowContent: { gap: spacing.tight, paddingHorizontal: spacing.gutter },

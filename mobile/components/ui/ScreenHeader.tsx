@@ -29,22 +29,50 @@ export function BackButton(): ReactNode {
   );
 }
 
-interface HeaderSideProps {
-  justifyContent: 'flex-start' | 'flex-end';
+interface HeaderControlsProps {
+  onWidthChange: (width: number) => void;
   children: ReactNode;
 }
 
-/** The two sides share the free width, which centres the title, but never clip their content. */
-function HeaderSide({ justifyContent, children }: HeaderSideProps): ReactNode {
-  const [minWidth, setMinWidth] = useState(0);
+function HeaderControls({ onWidthChange, children }: HeaderControlsProps): ReactNode {
   return (
-    <View style={[styles.side, { justifyContent, minWidth }]}>
-      <View
-        style={styles.controls}
-        onLayout={(event) => setMinWidth(event.nativeEvent.layout.width)}
+    <View
+      style={styles.controls}
+      onLayout={(event) => onWidthChange(event.nativeEvent.layout.width)}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** Offsets the wider side's controls, which centres the title. A long title takes its space. */
+function CenteringSpacer({ width }: { width: number }): ReactNode {
+  return <View style={[styles.spacer, { width: Math.max(0, width) }]} />;
+}
+
+function HeaderTitles({ title, subtitle }: ScreenHeaderProps): ReactNode {
+  return (
+    <View style={styles.titles}>
+      <AppText
+        role="heading"
+        variant="title"
+        color={colors.textOnDark}
+        isCentered
+        numberOfLines={1}
       >
-        {children}
-      </View>
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText
+          variant="tag"
+          weight={400}
+          color={colors.textOnDarkMuted}
+          isCentered
+          numberOfLines={2}
+        >
+          {subtitle}
+        </AppText>
+      ) : null}
     </View>
   );
 }
@@ -56,32 +84,17 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const [leadingWidth, setLeadingWidth] = useState(0);
+  const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.gap }]}>
-      <HeaderSide justifyContent="flex-start">{leading}</HeaderSide>
-      <View style={styles.titles}>
-        <AppText
-          role="heading"
-          variant="title"
-          color={colors.textOnDark}
-          isCentered
-          numberOfLines={1}
-        >
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText
-            variant="tag"
-            weight={400}
-            color={colors.textOnDarkMuted}
-            isCentered
-            numberOfLines={2}
-          >
-            {subtitle}
-          </AppText>
-        ) : null}
+      <HeaderControls onWidthChange={setLeadingWidth}>{leading}</HeaderControls>
+      <View style={styles.center}>
+        <CenteringSpacer width={actionsWidth - leadingWidth} />
+        <HeaderTitles title={title} subtitle={subtitle} />
+        <CenteringSpacer width={leadingWidth - actionsWidth} />
       </View>
-      <HeaderSide justifyContent="flex-end">{actions}</HeaderSide>
+      <HeaderControls onWidthChange={setActionsWidth}>{actions}</HeaderControls>
     </View>
   );
 }
@@ -95,7 +108,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.gap,
     backgroundColor: colors.header,
   },
-  side: { flex: 1, flexDirection: 'row' },
   controls: { flexDirection: 'row', gap: spacing.tight },
-  titles: { flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  center: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  spacer: { flexShrink: 1 },
+  titles: { maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

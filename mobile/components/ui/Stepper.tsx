@@ -63,6 +63,12 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
-  value: { flexGrow: 1, minWidth: 36, alignItems: 'center' },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.tight,
+  },
+  // On a phone, `flexGrow` here would widen the stepper over its siblings in a row.
+  value: { flexShrink: 1, minWidth: 36, alignItems: 'center' },
 });

@@ -17,7 +17,7 @@ export function Tag({ label, tone, icon }: TagProps): ReactNode {
   return (
     <View style={[styles.tag, { backgroundColor: fill, borderColor: border }]}>
       {icon && <Icon name={icon} size={12} color={text} />}
-      <AppText variant="tag" color={text}>
+      <AppText variant="tag" color={text} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -34,4 +34,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.tag,
     borderWidth: 1,
   },
+  label: { flexShrink: 1 },
 });
