@@ -2,7 +2,7 @@ import * as api from '@jaras/api-client';
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { createOwner, signInDemoOwner } from '../support/actors';
+import { createCustomer, createOwner, signInDemoOwner, submitOrder } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { acceptOrder, createLongOrder } from '../support/orders';
@@ -132,4 +132,15 @@ test('an order that fails to load', async ({ openApp, t }) => {
   const page = await openApp(await createOwner(), `/orders/${randomUUID()}`);
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await captureScreen(page, 'order-error');
+});
+
+test('the last item of an order', async ({ openApp, t }) => {
+  const owner = await createOwner();
+  const { id, items } = await submitOrder(await createCustomer(), owner);
+  const page = await openApp(owner, `/orders/${id}`);
+  await expect(page.getByText(t('orderDetail.pickup'))).toBeVisible();
+  await captureScreen(page, 'order-new');
+
+  await clickFirstButton(page, t('orderDetail.item.edit', { name: items[0].nameSnapshot }));
+  await captureScreen(page, 'order-last-item');
 });

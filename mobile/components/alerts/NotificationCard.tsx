@@ -38,7 +38,7 @@ export function NotificationCard({ notification }: { notification: NotificationR
         <AppText variant="label" weight={isUnread ? 700 : 500}>
           {title}
         </AppText>
-        <AppText variant="meta" color={isUnread ? colors.text : colors.textMuted}>
+        <AppText variant="meta" color={isUnread ? colors.text : colors.textMuted} numberOfLines={3}>
           {body}
         </AppText>
         <AppText variant="tag" weight={400} color={colors.textMuted}>

@@ -5,6 +5,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { radii, spacing, tones } from '@/constants/theme';
 
+export function ItemNote({ note }: { note: string }): ReactNode {
+  return note ? (
+    <AppText variant="meta" weight={600} color={tones.amber.text}>
+      {note}
+    </AppText>
+  ) : null;
+}
+
 /** Never truncated: a note can name an allergy. */
 export function CustomerNotes({ notes }: { notes: string[] }): ReactNode {
   if (notes.length === 0) {

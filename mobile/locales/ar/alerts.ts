@@ -13,8 +13,9 @@ export const alerts: Arabic<'alerts'> = {
     justArrived: 'وصل للتو',
     waiting: 'ينتظر منذ {{duration}}',
     mute: 'كتم',
-    unmute: 'تشغيل',
+    unmute: 'إلغاء الكتم',
   },
+  overdue: 'تأخر الطلب {{number}} عن موعده',
   permission: {
     granted: { status: 'مسموحة', message: 'هذا الهاتف يسمح لجرس بعرض التنبيهات.' },
     undetermined: {

@@ -77,7 +77,7 @@ export const orders: Arabic<'orders'> = {
   accept: {
     title: 'وقت التحضير',
     submit: 'قبول الطلب',
-    other: 'آخر',
+    other: 'أخرى',
     exactTime: 'وقت محدد',
     suggested: 'المقترح: {{duration}}',
     history: 'استغرقت الطلبات بهذا الحجم نحو {{duration}}',

@@ -9,6 +9,7 @@ export const alerts = {
     mute: 'Mute',
     unmute: 'Unmute',
   },
+  overdue: 'Order {{number}} is late',
   permission: {
     granted: { status: 'Allowed', message: 'This phone lets Jaras show alerts.' },
     undetermined: {

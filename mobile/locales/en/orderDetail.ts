@@ -31,6 +31,8 @@ export const orderDetail = {
     quantity: 'quantity',
     orderedQty: 'of {{qty}} ordered',
     hint: "The customer sees the new total. This can't be undone.",
+    lastItemHint:
+      "Nothing is left in the order. The customer sees “{{reason}}”. This can't be undone.",
     reduce: 'Reduce to {{qty}}',
     remove: 'Remove item',
     availabilityTitle: 'For the next orders',
@@ -59,6 +61,7 @@ export const orderDetail = {
       rejected: 'Rejected',
       cancelled: 'Cancelled',
     },
+    prepTime: '{{duration}} to prepare',
     readyUndone: 'Moved back to Preparing',
     timeChanged: 'Time changed',
     itemReduced: '{{name}} reduced',

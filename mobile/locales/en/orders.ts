@@ -62,7 +62,7 @@ export const orders = {
     exactTime: 'Exact time',
     suggested: 'Suggested: {{duration}}',
     history: 'Orders this size took about {{duration}}',
-    default: 'Your default time is {{duration}}',
+    default: 'Your usual time is {{duration}}',
     load_one: 'and {{count}} order is being prepared now',
     load_other: 'and {{count}} orders are being prepared now',
     busy: "plus {{duration}} while you're busy",

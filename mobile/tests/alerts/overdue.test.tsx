@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import { STORE_ID } from '../support/account';
@@ -5,7 +6,7 @@ import { testAdapters } from '../support/adapters';
 import { api, buildPage } from '../support/api';
 import { NOW } from '../support/appState';
 import { buildOrder } from '../support/orders';
-import { advanceTime, receiveFrame, renderApp } from '../support/renderApp';
+import { advanceTime, pressControl, receiveFrame, renderApp } from '../support/renderApp';
 
 jest.mock('expo-haptics');
 
@@ -31,6 +32,16 @@ test('an order that becomes overdue gives one sound and one haptic', async () =>
 
   expect(playSound.mock.calls).toEqual([['overdue']]);
   expect(notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test('the message of an overdue order leads to it', async () => {
+  const app = await renderWithOrderDueIn(10);
+  await advanceTime(11_000);
+  expect(screen.getByText('Order #1048 is late')).toBeOnTheScreen();
+
+  await pressControl('View');
+
+  expect(app.getPathname()).toBe('/orders/order-1');
 });
 
 test('an order that is already overdue at start-up is silent', async () => {

@@ -49,7 +49,7 @@ test('shows the items, notes, customer, address, totals and timeline', async () 
     '−10.00',
     '5.00',
     'SAR 45.00',
-    'Accepted by Huda · 20 min',
+    'Accepted by Huda',
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }

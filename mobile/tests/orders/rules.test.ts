@@ -85,7 +85,7 @@ test('a suggestion without history names the default and the busy minutes', () =
   });
 
   expect(explainSuggestion(suggestion)).toBe(
-    "Your default time is 15 min, plus 10 min while you're busy.",
+    "Your usual time is 15 min, plus 10 min while you're busy.",
   );
 });
 
@@ -113,7 +113,7 @@ const itemChange = {
 } as const;
 
 test.each([
-  ['Accepted by a former member · 20 min', null, { byUserName: '' }],
+  ['Accepted by a former member', '20 min to prepare', { byUserName: '' }],
   ['Rejected automatically', null, { actor: 'system', toStatus: 'rejected', details: transition }],
   [
     'Cancelled by the customer',

@@ -1,7 +1,6 @@
 import type { OrderEventRead, OrderRead } from '@jaras/api-client';
 
 import { t } from '@/services/i18n';
-import { joinParts } from '@/utils/bidi';
 import { formatClockTime } from '@/utils/dateFormat';
 
 import { getRemainingStages, getStageLabel, STAGE_TONES } from './stages';
@@ -45,11 +44,13 @@ function describeEvent(event: OrderEventRead, timeZone: string): TimelineEntry {
       at,
     };
   }
-  const title = joinParts(
-    attributeAction(t(`orderDetail.timeline.actions.${toStatus}`), event),
-    details.prepMinutes !== null && formatMinutes(details.prepMinutes),
-  );
-  return { kind: getStageKind(toStatus), title, detail: details.reason, at };
+  const { prepMinutes, reason } = details;
+  const title = attributeAction(t(`orderDetail.timeline.actions.${toStatus}`), event);
+  const detail =
+    prepMinutes === null
+      ? reason
+      : t('orderDetail.timeline.prepTime', { duration: formatMinutes(prepMinutes) });
+  return { kind: getStageKind(toStatus), title, detail, at };
 }
 
 /** What the order's own timestamps say, for when its events are not cached. */

@@ -13,7 +13,7 @@ import { useIsOffline } from '@/stores/connectivity';
 import { formatMoney } from '@/utils/numberFormat';
 import { formatLineAmount, listTotalTerms } from '@/utils/orders/amounts';
 
-import { CustomerNotes } from '../CustomerNotes';
+import { CustomerNotes, ItemNote } from '../CustomerNotes';
 import { QuantityTile } from '../QuantityTile';
 import type { OpenSheet } from '../sheets/types';
 
@@ -24,11 +24,7 @@ function ItemRow({ item, onEdit }: { item: OrderItemRead; onEdit?: () => void })
       <QuantityTile qty={item.qty} />
       <View style={styles.flexible}>
         <AppText variant="label">{item.nameSnapshot}</AppText>
-        {item.note !== '' && (
-          <AppText variant="meta" weight={500} color={tones.amber.text}>
-            {item.note}
-          </AppText>
-        )}
+        <ItemNote note={item.note} />
       </View>
       <AppText isTabular>{formatLineAmount(item)}</AppText>
       {onEdit && (

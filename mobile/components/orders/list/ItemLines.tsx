@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { colors } from '@/constants/theme';
 import { t } from '@/services/i18n';
 
-import { CustomerNotes } from '../CustomerNotes';
+import { ItemNote } from '../CustomerNotes';
 
 const MAX_LINE_COUNT = 6;
 const QUANTITY_COLUMN_WIDTH = 36;
@@ -19,7 +19,7 @@ function ItemLine({ item: { qty, nameSnapshot, note } }: { item: OrderItemRead }
       </AppText>
       <View style={styles.texts}>
         <AppText numberOfLines={2}>{nameSnapshot}</AppText>
-        {note !== '' && <CustomerNotes notes={[note]} />}
+        <ItemNote note={note} />
       </View>
     </View>
   );
@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
   lines: { gap: 4 },
   line: { flexDirection: 'row', alignItems: 'baseline' },
   quantity: { minWidth: QUANTITY_COLUMN_WIDTH, paddingEnd: 4 },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1 },
   remainder: { marginStart: QUANTITY_COLUMN_WIDTH },
 });

@@ -18,7 +18,7 @@ function ItemTotalRow({ name, qty, lines }: ItemTotal): ReactNode {
   const orderNumbers = new Set(lines.map(({ orderNumber }) => formatOrderNumber(orderNumber)));
   const notes = lines
     .filter(({ note }) => note)
-    .map((line) => joinParts(formatOrderNumber(line.orderNumber), `${line.qty}× ${line.note}`));
+    .map((line) => joinParts(formatOrderNumber(line.orderNumber), `${line.qty}×`, line.note));
   return (
     <View accessible style={styles.row}>
       <ListRow

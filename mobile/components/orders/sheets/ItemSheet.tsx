@@ -1,4 +1,8 @@
-import { type OrderItemRead, UnavailablePeriod } from '@jaras/api-client';
+import {
+  type OrderItemRead,
+  UnavailablePeriod,
+  useUpdateProductAvailability,
+} from '@jaras/api-client';
 import { type ReactNode, useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
@@ -48,7 +52,7 @@ function AvailabilityOptions({ value, onChange }: AvailabilityOptionsProps): Rea
   );
 }
 
-/** Lowers the quantity of `item`, or removes it. */
+/** Lowers the quantity of `item`, or removes it. Removing the last one rejects or cancels `order`. */
 export function ItemSheet({
   order,
   item,
@@ -59,22 +63,30 @@ export function ItemSheet({
   const [qty, setQty] = useState(item.qty - 1);
   const [markUnavailable, setMarkUnavailable] = useState<UnavailablePeriod>();
   const { submitChange, buttonState } = useOrderChange(order, { onFinish: onClose });
-  // An order keeps at least one unit.
+  const availabilityUpdate = useUpdateProductAvailability();
   const isOrderEmptied = qty === 0 && order.items.length === 1;
-  const footer = isOrderEmptied ? (
-    <Button
-      size="main"
-      variant="dangerOutline"
-      label={t(`orders.reason.${getRefusalStage(order)}.submit`)}
-      onPress={() => onOpenSheet({ type: 'reason', order })}
-    />
-  ) : (
+  const refusal = {
+    toStatus: getRefusalStage(order),
+    reason: t('orders.reason.presets.outOfItem'),
+  };
+
+  function refuseOrder(): void {
+    submitChange(refusal);
+    if (markUnavailable) {
+      const data = { available: false, restOfToday: markUnavailable === 'rest_of_today' };
+      availabilityUpdate.mutate({ productId: item.productId, data });
+    }
+  }
+
+  const footer = (
     <Button
       {...buttonState}
       size="main"
       variant={qty === 0 ? 'danger' : 'primary'}
-      label={formatReduction(qty)}
-      onPress={() => submitChange({ itemId: item.id, qty, markUnavailable })}
+      label={isOrderEmptied ? t(`orders.reason.${refusal.toStatus}.submit`) : formatReduction(qty)}
+      onPress={
+        isOrderEmptied ? refuseOrder : () => submitChange({ itemId: item.id, qty, markUnavailable })
+      }
     />
   );
   return (
@@ -102,9 +114,13 @@ export function ItemSheet({
       <Notice
         tone={isOrderEmptied ? 'amber' : 'blue'}
         icon="info"
-        message={t(isOrderEmptied ? 'errors.last_item' : 'orderDetail.item.hint')}
+        message={
+          isOrderEmptied
+            ? t('orderDetail.item.lastItemHint', { reason: refusal.reason })
+            : t('orderDetail.item.hint')
+        }
       />
-      {canEditProducts && !isOrderEmptied && (
+      {canEditProducts && (
         <AvailabilityOptions value={markUnavailable} onChange={setMarkUnavailable} />
       )}
     </Sheet>

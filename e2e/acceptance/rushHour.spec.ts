@@ -1,0 +1,94 @@
+/** What goes wrong in a busy hour, handled in Arabic on a small phone by a staff member. */
+import * as api from '@jaras/api-client';
+import { randomUUID } from 'node:crypto';
+
+import {
+  addProduct,
+  createCustomer,
+  createOwner,
+  createStaff,
+  submitOrder,
+} from '../support/actors';
+import { expect, test } from '../support/fixtures';
+import { acceptOrder } from '../support/orders';
+
+test.use({ language: 'ar', viewport: { width: 360, height: 740 } });
+
+async function createStaffedOrder(qty = 1) {
+  const [owner, customer] = await Promise.all([createOwner(), createCustomer('نورة')]);
+  const staff = await createStaff(owner, ['orders', 'products', 'reviews']);
+  const product = await addProduct(owner, { name: 'شاورما', trackStock: true, stockQty: 5 });
+  const order = await submitOrder(customer, owner, { items: [{ productId: product.id, qty }] });
+  return { staff, customer, product, order };
+}
+
+test('an order that exceeds the stock is reduced and accepted', async ({ openApp }) => {
+  const { staff, product, order } = await createStaffedOrder(3);
+  await api.updateProduct(product.id, { stockQty: 2 }, staff.request);
+  const page = await openApp(staff);
+
+  await page.getByRole('button', { name: 'قبول' }).click();
+  await page.getByRole('button', { name: 'إنقاص إلى 2' }).click();
+  await expect(page.getByText('المخزون يكفي الطلب الآن')).toBeVisible();
+  await page.getByRole('button', { name: 'قبول' }).click();
+
+  await expect(page.getByRole('tab', { name: 'قيد التحضير (1)' })).toBeVisible();
+  expect(await api.getOrder(order.id, staff.request)).toMatchObject({
+    itemCount: 2,
+    total: '50.00',
+  });
+});
+
+test('a sold-out last item rejects its order and stops selling', async ({ openApp }) => {
+  const { staff, product, order } = await createStaffedOrder();
+  const page = await openApp(staff, `/orders/${order.id}`);
+
+  await page.getByRole('button', { name: 'إنقاص أو حذف شاورما' }).click();
+  await page.getByRole('radio', { name: 'غير متاح لبقية اليوم' }).click();
+  await page.getByRole('button', { name: 'رفض الطلب' }).click();
+
+  await expect(page.getByText('تم الرفض بواسطة')).toBeVisible();
+  await expect
+    .poll(() => api.getProduct(product.id, staff.request))
+    .toMatchObject({ available: false, unavailableUntil: expect.any(String) });
+});
+
+test('a double tap on +5 reaches the customer as 5 minutes', async ({ openApp }) => {
+  const { staff, customer, order } = await createStaffedOrder();
+  const acceptedOrder = await acceptOrder(staff, order.id);
+  const page = await openApp(staff);
+  await page.getByRole('tab', { name: 'قيد التحضير (1)' }).click();
+
+  await page.getByRole('button', { name: 'إضافة 5 دقائق' }).dblclick();
+
+  await expect(page.getByRole('status')).toContainText('الموعد');
+  const { readyBy } = await api.getCustomerOrder(order.id, customer.request);
+  expect(Date.parse(readyBy!) - Date.parse(acceptedOrder.readyBy!)).toBe(5 * 60_000);
+});
+
+test("a customer's question is answered from the card in three taps", async ({ openApp }) => {
+  const { staff, customer, order } = await createStaffedOrder();
+  const question = { clientId: randomUUID(), text: 'هل وصلكم طلبي؟' };
+  await api.sendCustomerMessage(order.id, question, customer.request);
+  const page = await openApp(staff);
+
+  await page.getByRole('button', { name: 'رسائل جديدة' }).click();
+  await page.getByRole('button', { name: 'وصلنا طلبك' }).click();
+  await page.getByRole('button', { name: 'إرسال', exact: true }).click();
+
+  await expect
+    .poll(async () => (await api.listCustomerMessages(order.id, {}, customer.request)).items)
+    .toContainEqual(expect.objectContaining({ text: 'وصلنا طلبك' }));
+});
+
+test('an order is found by a name typed without teh marbuta', async ({ openApp }) => {
+  const { staff } = await createStaffedOrder();
+  await submitOrder(await createCustomer('خالد'), staff);
+  const page = await openApp(staff, '/orders/search');
+  const cards = page.getByRole('button', { name: 'استلام' });
+  await expect(cards).toHaveCount(2);
+
+  await page.getByRole('textbox').fill('نوره');
+
+  await expect(cards).toHaveText([/نورة/]);
+});
