@@ -9,7 +9,7 @@ import {
   submitOrder,
 } from '../support/actors';
 import { expect, test } from '../support/fixtures';
-import { acceptOrder, enableDelivery } from '../support/orders';
+import { acceptOrderByApi, enableDelivery } from '../support/orders';
 
 const BURST_ORDER_COUNT = 20;
 
@@ -70,7 +70,7 @@ test('acceptance 3: reject reason', async ({ openApp }) => {
 test('acceptance 4: full flow', async ({ openApp }) => {
   const owner = await createOwner();
   const { id } = await submitOrder(await createCustomer(), owner, await enableDelivery(owner));
-  await acceptOrder(owner, id);
+  await acceptOrderByApi(owner, id);
   const page = await openApp(owner, `/orders/${id}`);
 
   await clickButton(page, 'Mark ready');

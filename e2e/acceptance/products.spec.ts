@@ -11,7 +11,7 @@ import {
 } from '../support/actors';
 import { clickButton, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { acceptOrder } from '../support/orders';
+import { acceptOrderByApi } from '../support/orders';
 import { getPicturePath } from '../support/photos';
 import { addCategories, addProductPhotos, dragCategory } from '../support/products';
 
@@ -19,7 +19,7 @@ async function sellOneUnit(owner: Member, productId: string) {
   const order = await submitOrder(await createCustomer(), owner, {
     items: [{ productId, qty: 1 }],
   });
-  await acceptOrder(owner, order.id);
+  await acceptOrderByApi(owner, order.id);
 }
 
 async function saveProduct(page: Page) {

@@ -10,7 +10,7 @@ import {
   submitOrder,
 } from '../support/actors';
 import { expect, test } from '../support/fixtures';
-import { acceptOrder } from '../support/orders';
+import { acceptOrderByApi } from '../support/orders';
 
 test.use({ language: 'ar', viewport: { width: 360, height: 740 } });
 
@@ -55,7 +55,7 @@ test('a sold-out last item rejects its order and stops selling', async ({ openAp
 
 test('a double tap on +5 reaches the customer as 5 minutes', async ({ openApp }) => {
   const { staff, customer, order } = await createStaffedOrder();
-  const acceptedOrder = await acceptOrder(staff, order.id);
+  const acceptedOrder = await acceptOrderByApi(staff, order.id);
   const page = await openApp(staff);
   await page.getByRole('tab', { name: 'قيد التحضير (1)' }).click();
 

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { downloadFile, loadInvoicedMonth } from '../support/finance';
 import { test } from '../support/fixtures';
-import { acceptOrder, createLongOrder } from '../support/orders';
+import { acceptOrderByApi, createLongOrder } from '../support/orders';
 
 // In CSS pixels, at 96 an inch.
 const RECEIPT_SIZE = { width: 302, height: 760 };
@@ -20,7 +20,7 @@ async function openDocument(page: Page, buttonName: string, size: typeof A4_SIZE
 
 test('order ticket', async ({ openApp, t }) => {
   const { owner, order } = await createLongOrder();
-  await acceptOrder(owner, order.id);
+  await acceptOrderByApi(owner, order.id);
   const page = await openApp(owner, `/orders/${order.id}`);
   await page.getByRole('button', { name: t('orderDetail.ticket.title') }).click();
   await captureScreen(page, 'order-ticket');

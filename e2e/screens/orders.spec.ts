@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { createCustomer, createOwner, signInDemoOwner, submitOrder } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { acceptOrder, createLongOrder } from '../support/orders';
+import { acceptOrderByApi, createLongOrder } from '../support/orders';
 
 const CARD_TITLE = /#\d+\W* · /;
 
@@ -83,7 +83,7 @@ test('a long new order', async ({ openApp, t }) => {
 
 test('order detail', async ({ openApp, t }) => {
   const { owner, order, platter } = await createLongOrder();
-  await acceptOrder(owner, order.id);
+  await acceptOrderByApi(owner, order.id);
   const page = await openApp(owner, `/orders/${order.id}`);
   await expect(page.getByRole('timer')).toBeVisible();
   await captureScreen(page, 'order-preparing');

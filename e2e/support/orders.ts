@@ -28,7 +28,7 @@ export async function enableDelivery(owner: Member) {
   } as const;
 }
 
-export function acceptOrder(member: Member, orderId: string, prepMinutes = 20) {
+export function acceptOrderByApi(member: Member, orderId: string, prepMinutes = 20) {
   return api.transitionOrder(
     orderId,
     { fromStatus: 'new', toStatus: 'preparing', prepMinutes },
@@ -39,7 +39,7 @@ export function acceptOrder(member: Member, orderId: string, prepMinutes = 20) {
 /** Moves a new pickup order to `picked_up`. */
 export async function completePickupOrder(member: Member, orderId: string) {
   const { request } = member;
-  await acceptOrder(member, orderId);
+  await acceptOrderByApi(member, orderId);
   await api.transitionOrder(orderId, { fromStatus: 'preparing', toStatus: 'ready' }, request);
   await api.transitionOrder(orderId, { fromStatus: 'ready', toStatus: 'picked_up' }, request);
 }

@@ -98,13 +98,20 @@ test.each([
   expect(getRequestBodies('post', '/notifications/notification-1/read')).toHaveLength(1);
 });
 
-test('a message on another screen sounds and offers its chat', async () => {
+test('a message on another screen plays a sound', async () => {
+  await renderApp('/store');
+
+  await receiveFrame(messageFrame);
+
+  expect(testAdapters.sound.playSound).toHaveBeenCalledWith('update');
+});
+
+test('a message on another screen offers its chat', async () => {
   const app = await renderApp('/store');
 
   await receiveFrame(messageFrame);
   await pressControl('View');
 
-  expect(testAdapters.sound.playSound).toHaveBeenCalledWith('update');
   expect(app.getPathname()).toBe('/orders/order-1/chat');
 });
 

@@ -8,7 +8,7 @@ import {
   setOutbox,
   submitMessage,
 } from '../support/chat';
-import { renderApp, settleRequests } from '../support/renderApp';
+import { pressControl, renderApp, settleRequests } from '../support/renderApp';
 
 beforeEach(() => {
   setOutbox();
@@ -81,8 +81,7 @@ test.each([
 test("the header's button opens the order", async () => {
   const app = await renderApp(CHAT_PATH);
 
-  fireEvent.press(screen.getByRole('button', { name: 'View order' }));
-  await settleRequests();
+  await pressControl('View order');
 
   expect(app.getPathname()).toBe('/orders/order-1');
 });

@@ -17,7 +17,7 @@ import {
   setOutbox,
   submitMessage,
 } from '../support/chat';
-import { advanceTime, renderApp, settleRequests } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
 jest.mock('@/services/images', () => ({
   ...jest.requireActual('@/services/images'),
@@ -30,8 +30,7 @@ const { storeFile, deleteStoredFile } = testAdapters.files;
 
 async function attachPhoto() {
   fireEvent.press(screen.getByRole('button', { name: 'Add a photo' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Take a photo' }));
-  await settleRequests();
+  await pressControl('Take a photo');
 }
 
 function mockSlowUpload() {
@@ -115,8 +114,7 @@ describe('a queued photo', () => {
     await advanceTime(4000);
     api.onPost('/media').reply(200, { url: IMAGE_URL });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Retry upload' }));
-    await settleRequests();
+    await pressControl('Retry upload');
 
     expect(getSocketMessages()).toMatchObject([{ imageUrl: IMAGE_URL }]);
   });

@@ -14,13 +14,7 @@ import {
   selectOrderTab,
   TRANSITION_URL,
 } from '../support/orderScreens';
-import {
-  pressControl,
-  advanceTime,
-  receiveFrame,
-  renderApp,
-  settleRequests,
-} from '../support/renderApp';
+import { advanceTime, pressControl, receiveFrame, renderApp, settleRequests } from '../support/renderApp';
 
 const requestId = expect.any(String);
 
@@ -133,7 +127,8 @@ test.each(['Try again', 'Accept · 20 min · #1048'])(
     await pressControl(retryLabel);
 
     const [firstBody, secondBody] = getRequestBodies('post', TRANSITION_URL);
-    expect(secondBody).toEqual({ ...firstBody, requestId: firstBody.requestId });
+    expect(firstBody).toMatchObject({ requestId });
+    expect(secondBody).toEqual(firstBody);
   },
 );
 

@@ -14,7 +14,7 @@ import {
   onOpenOrdersRequest,
   selectOrderTab,
 } from '../support/orderScreens';
-import { pressControl, advanceTime, renderApp, setNetworkState } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp, setNetworkState } from '../support/renderApp';
 
 function mockTodaySummary(sales: string | null) {
   const summary = {

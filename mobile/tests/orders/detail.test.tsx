@@ -26,33 +26,37 @@ function renderDetail(order = buildOrder(DELIVERY_FIELDS)) {
   return renderApp('/orders/order-1');
 }
 
-test('shows the items, notes, customer, address, totals and timeline', async () => {
-  const amounts = { discount: '10.00', deliveryFee: '5.00', total: '45.00' };
+test('shows the items with every note', async () => {
   const items = [buildOrderItem({ note: 'No sesame' })];
 
-  await renderDetail(
-    buildOrderAt('preparing', {
-      ...DELIVERY_FIELDS,
-      ...amounts,
-      items,
-      notes: 'Ring twice',
-      events: [buildOrderEvent()],
-    }),
-  );
+  await renderDetail(buildOrder({ items, notes: 'Ring twice' }));
 
-  for (const text of [
-    'Chicken shawarma',
-    'No sesame',
-    'Ring twice',
-    'Delivery · Layla',
-    'Al Olaya, building 12',
-    '−10.00',
-    '5.00',
-    'SAR 45.00',
-    'Accepted by Huda',
-  ]) {
+  for (const text of ['Chicken shawarma', 'No sesame', 'Ring twice']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+test('shows the discount and the delivery fee above the total', async () => {
+  const amounts = { discount: '10.00', deliveryFee: '5.00', total: '45.00' };
+
+  await renderDetail(buildOrder({ ...DELIVERY_FIELDS, ...amounts }));
+
+  for (const text of ['−10.00', '5.00', 'SAR 45.00']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('the timeline names who accepted the order', async () => {
+  await renderDetail(buildOrderAt('preparing', { events: [buildOrderEvent()] }));
+
+  expect(screen.getByText('Accepted by Huda')).toBeOnTheScreen();
+});
+
+test('shows the recipient of a delivery', async () => {
+  await renderDetail();
+
+  expect(screen.getByText('Delivery · Layla')).toBeOnTheScreen();
+  expect(screen.getByText('Al Olaya, building 12')).toBeOnTheScreen();
 });
 
 test('shows the delivery point on a map', async () => {

@@ -11,7 +11,7 @@ import {
   receiveOrderUpdate,
   selectOrderTab,
 } from '../support/orderScreens';
-import { pressControl, advanceTime, renderApp, settleRequests } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp, settleRequests } from '../support/renderApp';
 
 const ALL_CLOSED = { tab: 'closed', outcome: undefined } as const;
 

@@ -4,7 +4,7 @@ import { buildMembership } from '../support/account';
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
 import { buildOrder, buildOrderItem } from '../support/orders';
 import { buildOrderAt, mockOrders, TRANSITION_URL } from '../support/orderScreens';
-import { pressControl, advanceTime, renderApp } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
 const SHAWARMA_URL = '/orders/order-1/items/item-1';
 const FRIES_URL = '/orders/order-1/items/item-2';

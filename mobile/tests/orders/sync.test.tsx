@@ -17,7 +17,7 @@ import {
   receiveOrderUpdate,
   TRANSITION_URL,
 } from '../support/orderScreens';
-import { pressControl, advanceTime, receiveFrame, renderApp } from '../support/renderApp';
+import { advanceTime, pressControl, receiveFrame, renderApp } from '../support/renderApp';
 
 const customerMessage: MessageRead = {
   id: 'message-1',

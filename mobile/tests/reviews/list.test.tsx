@@ -1,15 +1,14 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { buildMembership } from '../support/account';
 import { api } from '../support/api';
-import { receiveFrame, renderApp, settleRequests } from '../support/renderApp';
+import { pressControl, receiveFrame, renderApp, settleRequests } from '../support/renderApp';
 import { buildReview, mockReviews, REVIEWS_URL } from '../support/reviews';
 
 async function toggleFilter(name: RegExp) {
-  fireEvent.press(screen.getByRole('checkbox', { name }));
-  await settleRequests();
+  await pressControl(name, 'checkbox');
 }
 
 function getLastListParams() {
@@ -42,8 +41,7 @@ test('a filter without matches offers the whole list', async () => {
   mockReviews([]);
   await toggleFilter(/^4 stars/);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show all reviews' }));
-  await settleRequests();
+  await pressControl('Show all reviews');
 
   expect(screen.getByText('The food was cold.')).toBeOnTheScreen();
 });
@@ -92,8 +90,7 @@ test('a review.updated frame refreshes the list', async () => {
 test('the order link opens the order', async () => {
   const app = await renderApp('/reviews');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Order #1048' }));
-  await settleRequests();
+  await pressControl('Order #1048');
 
   expect(app.getPathname()).toBe('/orders/order-1');
 });

@@ -2,7 +2,7 @@ import type { ReviewRead } from '@jaras/api-client';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
-import { receiveFrame, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
+import { pressControl, receiveFrame, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
 import { buildReview, mockReviews, REVIEWS_URL } from '../support/reviews';
 
 const REPLY_URL = '/reviews/review-1/reply';
@@ -16,8 +16,7 @@ async function openReplySheet(review: ReviewRead) {
 async function submitReply(text: string) {
   fireEvent.changeText(screen.getByLabelText('Your reply'), text);
   await settleRequests();
-  fireEvent.press(screen.getByRole('button', { name: /^(Send reply|Save final reply)$/ }));
-  await settleRequests();
+  await pressControl(/^(Send reply|Save final reply)$/);
 }
 
 test.each([null, 'Sorry.'])('a reply carries expectedReply=%p', async (reply) => {

@@ -7,7 +7,7 @@ import { STORE_ID, USER_ID } from './account';
 import { api, buildErrorBody, buildPage } from './api';
 import { NOW } from './appState';
 import { buildOrder } from './orders';
-import { receiveFrame, settleRequests } from './renderApp';
+import { pressControl, receiveFrame } from './renderApp';
 import { FakeWebSocket } from './socket';
 
 export const CHAT_PATH = '/orders/order-1/chat';
@@ -67,8 +67,7 @@ export function mockConversation(
 
 export async function submitMessage(text: string) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
-  await settleRequests();
+  await pressControl('Send');
 }
 
 /** The data of the `message.send` frames on every socket so far. */

@@ -11,7 +11,7 @@ interface Point {
 }
 
 /** `x` and `y` are the offset of the image's centre from the viewport's. */
-export interface ZoomTransform extends Point {
+interface ZoomTransform extends Point {
   scale: number;
 }
 

@@ -66,7 +66,7 @@ export function FulfilmentCard({ order }: { order: OrderRead }): ReactNode {
         subtitle={joinParts(zoneName && t('orderDetail.delivery.zone', { name: zoneName }), phone)}
       />
       {lat !== null && lng !== null && <DeliveryMap coordinate={{ lat, lng }} />}
-      <View style={styles.buttons}>
+      {order.closedAt === null && (<View style={styles.buttons}>
         <Button
           variant="outline"
           icon="copy"
@@ -81,7 +81,7 @@ export function FulfilmentCard({ order }: { order: OrderRead }): ReactNode {
           onPress={() => shareAddress(order)}
           style={styles.shareButton}
         />
-      </View>
+      </View>)}
     </Card>
   );
 }

@@ -96,7 +96,7 @@ export function ItemSheet({
       onClose={onClose}
       footer={footer}
     >
-      <Stepper
+      {item.qty > 1 && (<Stepper
         label={t('orderDetail.item.quantity')}
         value={qty}
         min={0}
@@ -110,7 +110,7 @@ export function ItemSheet({
         <AppText variant="meta" color={colors.textMuted}>
           {t('orderDetail.item.orderedQty', { qty: item.qty })}
         </AppText>
-      </Stepper>
+      </Stepper>)}
       <Notice
         tone={isOrderEmptied ? 'amber' : 'blue'}
         icon="info"
