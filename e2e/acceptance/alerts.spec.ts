@@ -1,16 +1,12 @@
 import * as api from '@jaras/api-client';
-import type { Page } from '@playwright/test';
 
 import { createCustomer, createOwner, createStaff, submitOrder } from '../support/actors';
+import { expectAlarm, locateOrderTitle } from '../support/alerts';
+import { clickButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 
 const SOCKET_URL = /\/ws\?token=/;
-
-/** Matches while the preview's sound adapter loops the alarm. */
-function locateAlarm(page: Page) {
-  return page.locator('body[data-alarm]');
-}
 
 test('the alarm stops on every phone once the last order is answered', async ({
   openApp,
@@ -23,20 +19,16 @@ test('the alarm stops on every phone once the last order is answered', async ({
   const deviceA = await openApp(owner);
   const deviceB = await openSecondDevice(await createStaff(owner, ['orders']), '/store');
 
-  await deviceA
-    .getByRole('button', { name: new RegExp(`^Accept.*#${firstOrder.number}$`) })
-    .click();
+  await clickButton(deviceA, new RegExp(`^Accept.*#${firstOrder.number}$`));
   await expect(deviceB.getByText(`New order #${secondOrder.number}`)).toBeVisible();
-  await expect(locateAlarm(deviceB)).toBeAttached();
-  await deviceA
-    .getByRole('button', { name: new RegExp(`^Accept.*#${secondOrder.number}$`) })
-    .click();
+  await expectAlarm(deviceB, true);
+  await clickButton(deviceA, new RegExp(`^Accept.*#${secondOrder.number}$`));
 
-  await expect(locateAlarm(deviceA)).not.toBeAttached();
-  await expect(locateAlarm(deviceB)).not.toBeAttached();
+  await expectAlarm(deviceA, false);
+  await expectAlarm(deviceB, false);
 });
 
-test('without a WebSocket, an order shows once and sounds within 15 s', async ({
+test('without a WebSocket, an order shows once within 15 s, with the alarm', async ({
   openApp,
   page,
 }) => {
@@ -47,9 +39,8 @@ test('without a WebSocket, an order shows once and sounds within 15 s', async ({
 
   const { number } = await submitOrder(await createCustomer(), owner);
 
-  await expect(locateAlarm(page).getByText(`#${number} · Layla`)).toHaveCount(1, {
-    timeout: 15_000,
-  });
+  await expect(locateOrderTitle(page, { number })).toHaveCount(1, { timeout: 15_000 });
+  await expectAlarm(page, true);
 });
 
 test('an order cancelled while offline leaves New, with an alert', async ({ openApp, context }) => {
@@ -65,7 +56,7 @@ test('an order cancelled while offline leaves New, with an alert', async ({ open
   await context.setOffline(false);
 
   await expect(page.getByRole('tab', { name: 'New (0)' })).toBeVisible();
-  await page.getByRole('button', { name: 'Notifications' }).click();
+  await clickButton(page, 'Notifications');
   await expect(
     page.getByRole('button', { name: new RegExp(`^Unread.*#${number}.*cancel`) }),
   ).toBeVisible();
@@ -80,7 +71,7 @@ test('an order is readable after a restart without the server', async ({ openApp
   await page.routeWebSocket(SOCKET_URL, (socket) => socket.close());
 
   await page.reload();
-  await page.getByText(`#${number} · Layla`).click();
+  await locateOrderTitle(page, { number }).click();
 
   await expect(page).toHaveURL(`/orders/${id}`);
   await expect(page.getByText('Pickup at the store')).toBeVisible();

@@ -1,6 +1,7 @@
 import * as api from '@jaras/api-client';
 
 import { createCustomer, createOwner, createStaff, submitOrder } from '../support/actors';
+import { clickButton, openTab } from '../support/controls';
 import { downloadFile, loadInvoicedMonth, recordLedgerEntry } from '../support/finance';
 import { expect, test } from '../support/fixtures';
 import { completePickupOrder } from '../support/orders';
@@ -44,7 +45,7 @@ test('the statement downloads as a document with the totals of its month', async
   const statement = await api.getStatement(owner.storeId, { month }, owner.request);
   const page = await openApp(owner, `/finance?month=${month}`);
 
-  await page.getByRole('button', { name: 'Share statement' }).click();
+  await clickButton(page, 'Share statement');
   const { fileName, content } = await downloadFile(page, 'PDF summary');
 
   expect(fileName).toContain(`statement-${month}.pdf`);
@@ -57,7 +58,7 @@ test('the statement downloads as a CSV with every sale of its month', async ({ o
   const { owner, invoice, month } = await loadInvoicedMonth();
   const page = await openApp(owner, `/finance?month=${month}`);
 
-  await page.getByRole('button', { name: 'Share statement' }).click();
+  await clickButton(page, 'Share statement');
   const { fileName, content } = await downloadFile(page, 'CSV for Excel');
 
   expect(fileName).toBe(`statement-${month}.csv`);
@@ -70,7 +71,7 @@ test('an invoice downloads as a PDF', async ({ openApp }) => {
   const { owner, invoice } = await loadInvoicedMonth();
   const page = await openApp(owner, '/finance');
 
-  await page.getByRole('tab', { name: 'Invoices' }).click();
+  await openTab(page, 'Invoices');
   const { fileName, content } = await downloadFile(page, `Share invoice ${invoice.number}`);
 
   expect(fileName).toBe(`${invoice.number}.pdf`);

@@ -1,5 +1,4 @@
 import * as api from '@jaras/api-client';
-import type { Page } from '@playwright/test';
 
 import {
   addProduct,
@@ -8,18 +7,11 @@ import {
   createStaff,
   submitOrder,
 } from '../support/actors';
+import { clickButton, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { acceptOrderByApi, enableDelivery } from '../support/orders';
 
 const BURST_ORDER_COUNT = 20;
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
-}
-
-function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
 
 test('acceptance 2: accept order', async ({ openApp }) => {
   const owner = await createOwner();

@@ -1,6 +1,7 @@
 import * as api from '@jaras/api-client';
 
 import { createOwner } from '../support/actors';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { submitReview } from '../support/reviews';
 
@@ -10,15 +11,15 @@ test('acceptance 12: review reply', async ({ openApp }) => {
   const page = await openApp(owner, '/reviews');
   const card = page.getByTestId('review-card');
 
-  await page.getByRole('button', { name: 'Reply to Layla' }).click();
+  await clickButton(page, 'Reply to Layla');
   await page.getByRole('textbox', { name: 'Your reply' }).fill('We are sorry.');
-  await page.getByRole('button', { name: 'Send reply' }).click();
+  await clickButton(page, 'Send reply');
   await expect(card).toContainText(/The food was cold\..*We are sorry\./);
 
-  await page.getByRole('button', { name: 'Edit reply' }).click();
+  await clickButton(page, 'Edit reply');
   await expect(page.getByText('A reply can be edited only once.')).toBeVisible();
   await page.getByRole('textbox', { name: 'Your reply' }).fill('Your next wrap is on us.');
-  await page.getByRole('button', { name: 'Save final reply' }).click();
+  await clickButton(page, 'Save final reply');
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await expect(card).toContainText('Your next wrap is on us.');

@@ -9,6 +9,7 @@ import {
   createStaff,
   submitOrder,
 } from '../support/actors';
+import { clickButton, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { acceptOrderByApi } from '../support/orders';
 
@@ -27,10 +28,10 @@ test('an order that exceeds the stock is reduced and accepted', async ({ openApp
   await api.updateProduct(product.id, { stockQty: 2 }, staff.request);
   const page = await openApp(staff);
 
-  await page.getByRole('button', { name: 'قبول' }).click();
-  await page.getByRole('button', { name: 'إنقاص إلى 2' }).click();
+  await clickButton(page, 'قبول');
+  await clickButton(page, 'إنقاص إلى 2');
   await expect(page.getByText('المخزون يكفي الطلب الآن')).toBeVisible();
-  await page.getByRole('button', { name: 'قبول' }).click();
+  await clickButton(page, 'قبول');
 
   await expect(page.getByRole('tab', { name: 'قيد التحضير (1)' })).toBeVisible();
   expect(await api.getOrder(order.id, staff.request)).toMatchObject({
@@ -43,9 +44,9 @@ test('a sold-out last item rejects its order and stops selling', async ({ openAp
   const { staff, product, order } = await createStaffedOrder();
   const page = await openApp(staff, `/orders/${order.id}`);
 
-  await page.getByRole('button', { name: 'إنقاص أو حذف شاورما' }).click();
+  await clickButton(page, 'إنقاص أو حذف شاورما');
   await page.getByRole('radio', { name: 'غير متاح لبقية اليوم' }).click();
-  await page.getByRole('button', { name: 'رفض الطلب' }).click();
+  await clickButton(page, 'رفض الطلب');
 
   await expect(page.getByText('تم الرفض بواسطة')).toBeVisible();
   await expect
@@ -57,7 +58,7 @@ test('a double tap on +5 reaches the customer as 5 minutes', async ({ openApp })
   const { staff, customer, order } = await createStaffedOrder();
   const acceptedOrder = await acceptOrderByApi(staff, order.id);
   const page = await openApp(staff);
-  await page.getByRole('tab', { name: 'قيد التحضير (1)' }).click();
+  await openTab(page, 'قيد التحضير (1)');
 
   await page.getByRole('button', { name: 'إضافة 5 دقائق' }).dblclick();
 
@@ -72,8 +73,8 @@ test("a customer's question is answered from the card in three taps", async ({ o
   await api.sendCustomerMessage(order.id, question, customer.request);
   const page = await openApp(staff);
 
-  await page.getByRole('button', { name: 'رسائل جديدة' }).click();
-  await page.getByRole('button', { name: 'وصلنا طلبك' }).click();
+  await clickButton(page, 'رسائل جديدة');
+  await clickButton(page, 'وصلنا طلبك');
   await page.getByRole('button', { name: 'إرسال', exact: true }).click();
 
   await expect

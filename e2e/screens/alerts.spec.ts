@@ -5,6 +5,7 @@ import { PREVIEW_STORAGE_KEYS } from '../../dev/preview/storageKeys';
 import { createCustomer, createOwner, submitOrder } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
 import { createConversation } from '../support/chat';
+import { clickButton } from '../support/controls';
 import { recordLedgerEntry } from '../support/finance';
 import { expect, test } from '../support/fixtures';
 import { submitReview } from '../support/reviews';
@@ -34,8 +35,8 @@ test('notifications of every type', async ({ openApp, context, language, t }) =>
   await expect(page.getByText(t('alerts.inbox.view'), { exact: true })).toBeVisible();
   await captureScreen(page, 'alerts-banner');
 
-  await page.getByRole('button', { name: t('alerts.banner.mute') }).click();
-  await page.getByRole('button', { name: t('alerts.inbox.title') }).click();
+  await clickButton(page, t('alerts.banner.mute'));
+  await clickButton(page, t('alerts.inbox.title'));
   await page.reload();
   await expect(page.getByText(t('alerts.inbox.markAllRead'))).toBeVisible();
   await captureScreen(page, 'alerts-inbox');
@@ -53,7 +54,7 @@ test('notifications after an error, and empty', async ({ openApp, page, t }) => 
   await captureScreen(page, 'alerts-inbox-error');
 
   await page.unrouteAll();
-  await page.getByRole('button', { name: t('common.retry') }).click();
+  await clickButton(page, t('common.retry'));
   await expect(page.getByText(t('alerts.inbox.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'alerts-inbox-empty');
 });

@@ -2,12 +2,15 @@ import * as api from '@jaras/api-client';
 
 import { captureScreen } from '../support/captureScreen';
 import { attachPhoto, createConversation, submitMessage } from '../support/chat';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { acceptOrderByApi } from '../support/orders';
 
 const MESSAGE_LIST_URL = /\/messages\?/;
 
 test('conversation', async ({ openApp, context, t }) => {
   const { owner, customer, order, chatPath, ...chat } = await createConversation();
+  await acceptOrderByApi(owner, order.id);
   const page = await openApp(owner, chatPath);
   await expect(page.getByText(t('chat.empty.open.title'))).toBeVisible();
   await captureScreen(page, 'chat-empty');
@@ -21,11 +24,11 @@ test('conversation', async ({ openApp, context, t }) => {
   const { id } = await chat.sendAsCustomer('ممتاز، شكراً لكم. سأمر لاستلام الطلب بعد صلاة العشاء!');
   await api.markCustomerMessagesRead(order.id, { lastMessageId: id }, customer.request);
   await expect(page.getByText(`· ${t('chat.status.read')}`)).toBeVisible();
-  await page.getByRole('button', { name: t('chat.photo.open') }).click();
+  await clickButton(page, t('chat.photo.open'));
   await captureScreen(page, 'chat-photo-viewer');
   await page.getByRole('dialog').dblclick();
   await captureScreen(page, 'chat-photo-zoomed');
-  await page.getByRole('button', { name: t('common.close') }).click();
+  await clickButton(page, t('common.close'));
 
   await context.setOffline(true);
   await expect(page.getByText(t('chat.offline'))).toBeVisible();
@@ -45,7 +48,7 @@ test('failures and a closed chat', async ({ openApp, page, t }) => {
   await captureScreen(page, 'chat-error');
 
   await page.unroute(MESSAGE_LIST_URL);
-  await page.getByRole('button', { name: t('common.retry') }).click();
+  await clickButton(page, t('common.retry'));
   await page.route('**/media', (route) => route.fulfill({ status: 503 }));
   await attachPhoto(page, t);
   await submitMessage(page, t, '');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
+import { clickButton } from '../support/controls';
 import { downloadFile, loadInvoicedMonth } from '../support/finance';
 import { test } from '../support/fixtures';
 import { acceptOrderByApi, createLongOrder } from '../support/orders';
@@ -22,7 +23,7 @@ test('order ticket', async ({ openApp, t }) => {
   const { owner, order } = await createLongOrder();
   await acceptOrderByApi(owner, order.id);
   const page = await openApp(owner, `/orders/${order.id}`);
-  await page.getByRole('button', { name: t('orderDetail.ticket.title') }).click();
+  await clickButton(page, t('orderDetail.ticket.title'));
   await captureScreen(page, 'order-ticket');
 
   const ticketPage = await openDocument(page, t('orderDetail.ticket.printHint'), RECEIPT_SIZE);
@@ -32,7 +33,7 @@ test('order ticket', async ({ openApp, t }) => {
 test('statement', async ({ openApp, t }) => {
   const { owner, month } = await loadInvoicedMonth();
   const page = await openApp(owner, `/finance?month=${month}`);
-  await page.getByRole('button', { name: t('finance.statement.share') }).click();
+  await clickButton(page, t('finance.statement.share'));
 
   const statementPage = await openDocument(page, t('finance.statement.pdfHint'), A4_SIZE);
   await captureScreen(statementPage, 'document-statement');

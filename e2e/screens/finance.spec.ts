@@ -1,5 +1,6 @@
 import { createOwner } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
+import { clickButton, openTab } from '../support/controls';
 import { loadInvoicedMonth, recordLedgerEntry } from '../support/finance';
 import { expect, test } from '../support/fixtures';
 
@@ -10,19 +11,19 @@ test('finance of a busy store', async ({ openApp, t }) => {
   await expect(closingBalance).toBeVisible();
   await captureScreen(page, 'finance');
 
-  await page.getByRole('button', { name: t('finance.month.previous') }).click();
+  await clickButton(page, t('finance.month.previous'));
   await expect(page).toHaveURL(new RegExp(month));
   await closingBalance.hover();
   await page.mouse.wheel(0, 200);
   await captureScreen(page, 'finance-entries');
 
-  await page.getByRole('button', { name: /^\S+ \d{4}$/ }).click();
+  await clickButton(page, /^\S+ \d{4}$/);
   await captureScreen(page, 'finance-months');
-  await page.getByRole('button', { name: t('common.close') }).click();
+  await clickButton(page, t('common.close'));
 
-  await page.getByRole('button', { name: t('finance.statement.share') }).click();
+  await clickButton(page, t('finance.statement.share'));
   await captureScreen(page, 'finance-share');
-  await page.getByRole('button', { name: t('common.close') }).click();
+  await clickButton(page, t('common.close'));
 
   await page.route('**/stores/*/invoices*', async (route) => {
     const response = await route.fetch();
@@ -30,7 +31,7 @@ test('finance of a busy store', async ({ openApp, t }) => {
     json.items[0].isPdfReady = false;
     await route.fulfill({ response, json });
   });
-  await page.getByRole('tab', { name: t('finance.sections.invoices') }).click();
+  await openTab(page, t('finance.sections.invoices'));
   await expect(page.getByText(invoice.number)).toBeVisible();
   await captureScreen(page, 'finance-invoices');
 });
@@ -45,7 +46,7 @@ test('finance of a new store', async ({ openApp, context, page, t }) => {
   await captureScreen(page, 'finance-error');
 
   await page.unrouteAll();
-  await page.getByRole('button', { name: t('common.retry') }).click();
+  await clickButton(page, t('common.retry'));
   await expect(page.getByText(t('finance.statement.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'finance-empty');
 
@@ -60,7 +61,7 @@ test('finance of a new store', async ({ openApp, context, page, t }) => {
   await captureScreen(page, 'finance-large-offline');
 
   await context.setOffline(false);
-  await page.getByRole('tab', { name: t('finance.sections.invoices') }).click();
+  await openTab(page, t('finance.sections.invoices'));
   await expect(page.getByText(t('finance.invoices.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'finance-invoices-empty');
 });

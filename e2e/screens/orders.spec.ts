@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createCustomer, createOwner, signInDemoOwner, submitOrder } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
+import { openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { acceptOrderByApi, createLongOrder } from '../support/orders';
 
@@ -26,15 +27,15 @@ test('order tabs of a busy store', async ({ openApp, t }) => {
   await captureScreen(page, 'orders-accept-picker');
   await closeButton.click();
 
-  await page.getByRole('tab', { name: t('orders.stages.preparing') }).click();
+  await openTab(page, t('orders.stages.preparing'));
   await captureScreen(page, 'orders-preparing');
   await clickFirstButton(page, t('orders.itemTotals.title'));
   await captureScreen(page, 'orders-item-totals');
   await closeButton.click();
 
-  await page.getByRole('tab', { name: t('orders.stages.ready') }).click();
+  await openTab(page, t('orders.stages.ready'));
   await captureScreen(page, 'orders-ready');
-  await page.getByRole('tab', { name: t('orders.closedTab') }).click();
+  await openTab(page, t('orders.closedTab'));
   await expect(page.getByText(CARD_TITLE).first()).toBeVisible();
   await captureScreen(page, 'orders-completed');
 
@@ -118,7 +119,7 @@ test('orders that are late and due soon', async ({ openApp, page, t }) => {
     await route.fulfill({ response, json });
   });
   await openApp(await signInDemoOwner());
-  await page.getByRole('tab', { name: t('orders.stages.preparing') }).click();
+  await openTab(page, t('orders.stages.preparing'));
   await expect(page.getByText(CARD_TITLE).first()).toBeVisible();
   await captureScreen(page, 'orders-late');
 

@@ -2,6 +2,7 @@ import * as api from '@jaras/api-client';
 
 import { createOwner, signInDemoOwner } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { submitReview } from '../support/reviews';
 
@@ -14,12 +15,12 @@ test('reviews of a busy store', async ({ openApp, t }) => {
   await expect(page.getByText('Tasty, but it took longer')).toBeInViewport();
   await captureScreen(page, 'reviews-filtered');
 
-  await page.getByRole('button', { name: t('reviews.reply.edit') }).click();
+  await clickButton(page, t('reviews.reply.edit'));
   await captureScreen(page, 'reviews-edit-reply');
-  await page.getByRole('button', { name: t('common.close') }).click();
+  await clickButton(page, t('common.close'));
 
   await page.getByText(t('reviews.reply.write')).click();
-  await page.getByRole('button', { name: t('reviews.reply.send') }).click();
+  await clickButton(page, t('reviews.reply.send'));
   await expect(page.getByText(t('validation.required'))).toBeVisible();
   await captureScreen(page, 'reviews-reply');
 });
@@ -32,7 +33,7 @@ test('reviews of a new store', async ({ openApp, context, page, t }) => {
   await captureScreen(page, 'reviews-error');
 
   await page.unrouteAll();
-  await page.getByRole('button', { name: t('common.retry') }).click();
+  await clickButton(page, t('common.retry'));
   await expect(page.getByText(t('reviews.empty.title'))).toBeVisible();
   await captureScreen(page, 'reviews-empty');
 

@@ -2,11 +2,10 @@ import * as api from '@jaras/api-client';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
 
 import { createCustomer, createOwner, submitOrder } from './actors';
-
-const PHOTO_PATH = path.join(__dirname, '../../dev/jaras_dev/seed/pictures/chicken-wrap.png');
+import { clickButton } from './controls';
+import { chooseGalleryPhotos, getPicturePath } from './photos';
 
 /** A new store with one open order, and the calls that each side of its chat can make. */
 export async function createConversation(customerName?: string) {
@@ -27,10 +26,8 @@ export async function createConversation(customerName?: string) {
 }
 
 export async function attachPhoto(page: Page, t: TFunction) {
-  await page.getByRole('button', { name: t('common.photo.add') }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: t('common.photo.gallery') }).click();
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await clickButton(page, t('common.photo.add'));
+  await chooseGalleryPhotos(page, t, [getPicturePath('chicken-wrap')]);
   await page.getByText(t('chat.photo.attached')).waitFor();
 }
 

@@ -3,15 +3,14 @@ import type { ReviewRead } from '@jaras/api-client';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/ui/Button';
 import { DirectionalText } from '@/components/ui/DirectionalText';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useReplyUpdate } from '@/hooks/reviews/useReplyUpdate';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { t } from '@/services/i18n';
-import { useIsOffline } from '@/stores/connectivity';
 import { showSuccessMessage } from '@/stores/snackbar';
 import { isReplyFinal, replySchema } from '@/utils/reviews/replies';
 
@@ -24,7 +23,6 @@ interface ReplySheetProps {
 }
 
 export function ReplySheet({ initialReview, onClose }: ReplySheetProps): ReactNode {
-  const isOffline = useIsOffline();
   const { review, mutation } = useReplyUpdate(initialReview);
   const {
     control,
@@ -55,11 +53,10 @@ export function ReplySheet({ initialReview, onClose }: ReplySheetProps): ReactNo
   const footer = (
     <>
       <ErrorNotice error={mutation.error} />
-      <Button
-        size="main"
+      <SubmitButton
         label={t(isEdit ? 'reviews.reply.saveEdit' : 'reviews.reply.send')}
         isLoading={mutation.isPending}
-        isDisabled={isOffline || isFinal || (isEdit && !isDirty)}
+        isDisabled={isFinal || (isEdit && !isDirty)}
         onPress={submitForm}
       />
     </>
