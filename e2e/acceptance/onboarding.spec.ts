@@ -11,7 +11,7 @@ import {
 } from '../support/actors';
 import { clickButton, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { tapMap, TRIANGLE_OFFSETS } from '../support/zones';
+import { drawTriangleZone, tapMap } from '../support/zones';
 
 /** Registers `email` on Create account, and creates a store in Riyadh. */
 async function registerOwner(page: Page, t: TFunction, email: string) {
@@ -70,9 +70,7 @@ test("a new owner's first day, from registration to closing", async ({ openApp, 
 
   await test.step('the checklist adds a zone', async () => {
     await clickButton(page, 'Draw a delivery zone');
-    await tapMap(page.getByLabel(t('zones.editor.map')), ...TRIANGLE_OFFSETS);
-    await clickButton(page, 'Next: name and fee');
-    await page.getByLabel('Zone name').fill('Al Olaya');
+    await drawTriangleZone(page, t, 'Al Olaya');
     await clickButton(page, 'Save zone');
     await expect(page.getByText('Zone saved')).toBeVisible();
   });

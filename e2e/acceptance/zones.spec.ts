@@ -1,18 +1,16 @@
-import { createZone } from '@jaras/api-client';
+import { createZone, listZones } from '@jaras/api-client';
 
 import { createCustomer, createOwner, submitOrder } from '../support/actors';
 import { clickButton, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { tapMap, TRIANGLE_OFFSETS } from '../support/zones';
+import { drawTriangleZone, tapMap } from '../support/zones';
 
 test('acceptance 10: zone', async ({ openApp, t }) => {
   const [owner, customer] = await Promise.all([createOwner(), createCustomer()]);
   const page = await openApp(owner, '/settings/zones');
 
   await clickButton(page, 'Draw a zone');
-  await tapMap(page.getByLabel(t('zones.editor.map')), ...TRIANGLE_OFFSETS);
-  await clickButton(page, 'Next: name and fee');
-  await page.getByLabel('Zone name').fill('Al Olaya');
+  await drawTriangleZone(page, t, 'Al Olaya');
   await page.getByLabel('Delivery fee').fill('5');
   await clickButton(page, 'Save zone');
   await expect(page.getByText('Fee SAR 5.00')).toBeVisible();
@@ -23,6 +21,28 @@ test('acceptance 10: zone', async ({ openApp, t }) => {
   await expect(submitOrder(customer, owner, { ...delivery, lat: 24.75 })).rejects.toMatchObject({
     code: 'undeliverable',
   });
+});
+
+test('a save retried after a lost response makes one zone, with the latest fee', async ({
+  openApp,
+  t,
+}) => {
+  const owner = await createOwner();
+  const page = await openApp(owner, '/settings/zones/new');
+  await page.route('**/stores/*/zones', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await drawTriangleZone(page, t, 'Al Olaya');
+  await clickButton(page, 'Save zone');
+  await expect(page.getByText("Can't connect")).toBeVisible();
+
+  await page.getByLabel('Delivery fee').fill('9');
+  await clickButton(page, 'Save zone');
+
+  await expect(page.getByText('Zone saved')).toBeVisible();
+  expect((await listZones(owner.storeId, {}, owner.request)).items).toMatchObject([
+    { fee: '9.00' },
+  ]);
 });
 
 test('dragging a vertex changes the result of checking a point', async ({ openApp, t }) => {

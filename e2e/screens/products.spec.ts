@@ -59,6 +59,13 @@ test('failed and empty catalog', async ({ openApp, page, t }) => {
   await clickButton(page, t('products.empty.action'));
   await clickButton(page, t('common.save'));
   await captureScreen(page, 'product-new-errors');
+
+  await clickButton(page, `${t('products.editor.category')}:`);
+  await captureScreen(page, 'product-category');
+  await page.getByRole('radio', { name: t('products.uncategorised') }).click();
+
+  await clickButton(page, t('common.photo.add'));
+  await captureScreen(page, 'product-photo-source');
 });
 
 test('product editor', async ({ openApp, language, t }) => {
@@ -92,8 +99,8 @@ test('product editor', async ({ openApp, language, t }) => {
   await expect(page.getByRole('button', { name: t('common.photo.retryUpload') })).toBeVisible();
   await captureScreen(page, 'product-edit-photos');
 
-  await scrollToHeading(page, t('products.editor.pricing'));
-  await captureScreen(page, 'product-edit-pricing');
+  await scrollToHeading(page, t('products.discount.label'));
+  await captureScreen(page, 'product-edit-discount');
   await scrollToHeading(page, t('products.editor.stock'));
   await captureScreen(page, 'product-edit-stock');
   await clickButton(page, t('products.editor.delete'));

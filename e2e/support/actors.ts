@@ -10,7 +10,7 @@ api.httpClient.defaults.proxy = false;
 export const PASSWORD = 'correct-password';
 
 export type Member = Awaited<ReturnType<typeof loadMember>>;
-export type Customer = Awaited<ReturnType<typeof createCustomer>>;
+type Customer = Awaited<ReturnType<typeof createCustomer>>;
 
 function authorizeRequest(token: string) {
   return { headers: { Authorization: `Bearer ${token}` } };

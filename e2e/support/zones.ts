@@ -1,4 +1,7 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { clickButton } from './controls';
 
 /** Pixels to the right of and below the map's centre. */
 type PixelOffset = [x: number, y: number];
@@ -14,4 +17,11 @@ export async function tapMap(map: Locator, ...offsets: PixelOffset[]) {
   for (const [x, y] of offsets) {
     await map.click({ position: { x: width / 2 + x, y: height / 2 + y } });
   }
+}
+
+/** Draws and names a zone in the open editor, without saving it. */
+export async function drawTriangleZone(page: Page, t: TFunction, name: string) {
+  await tapMap(page.getByLabel(t('zones.editor.map')), ...TRIANGLE_OFFSETS);
+  await clickButton(page, t('zones.editor.next'));
+  await page.getByLabel(t('zones.form.name')).fill(name);
 }

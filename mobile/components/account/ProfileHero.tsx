@@ -24,7 +24,7 @@ export function ProfileHero({
     <View style={styles.hero}>
       <StoreLogo name={name} logoUrl={logoUrl} size={64} />
       <View style={styles.texts}>
-        <AppText variant="headline" color={colors.textOnDark} numberOfLines={2}>
+        <AppText variant="headline" color={colors.textOnDark} numberOfLines={3}>
           {name}
         </AppText>
         <AppText variant="meta" color={colors.textOnDarkMuted} numberOfLines={2}>

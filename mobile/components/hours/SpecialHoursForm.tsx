@@ -48,6 +48,12 @@ export function SpecialHoursForm({ specialHours }: { specialHours?: SpecialHours
     setValue(name, value, { shouldDirty: true, shouldValidate: true });
   }
 
+  function applyPreset(preset: (typeof NAME_PRESETS)[number]): void {
+    setField('name', t(`hours.special.presets.${preset}`));
+    // The form starts as closed, which suits a holiday but would close the store for a month.
+    if (preset === 'ramadan' && draft.mode === 'closed') setDraft({ ...draft, mode: 'custom' });
+  }
+
   function setStartDate(date: string): void {
     // A single date takes one pick, and stays a single date when it is moved.
     if (endDate < date || endDate === startDate) setField('endDate', date);
@@ -91,17 +97,14 @@ export function SpecialHoursForm({ specialHours }: { specialHours?: SpecialHours
       />
       {!specialHours && (
         <ChipRow>
-          {NAME_PRESETS.map((preset) => {
-            const name = t(`hours.special.presets.${preset}`);
-            return (
-              <Chip
-                key={preset}
-                role="button"
-                label={name}
-                onPress={() => setField('name', name)}
-              />
-            );
-          })}
+          {NAME_PRESETS.map((preset) => (
+            <Chip
+              key={preset}
+              role="button"
+              label={t(`hours.special.presets.${preset}`)}
+              onPress={() => applyPreset(preset)}
+            />
+          ))}
         </ChipRow>
       )}
       <View style={styles.dates}>

@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -36,7 +37,7 @@ export function WeekdayPicker({
           icon="copy"
           label={t('hours.day.everyDay')}
           isSelected={isAllSelected}
-          style={styles.allDaysChip}
+          style={options.length === daysInWeek ? styles.twoColumns : styles.threeColumns}
           onPress={() => onChange(isAllSelected ? [] : options)}
         />
         {options.map((weekday) => (
@@ -46,7 +47,7 @@ export function WeekdayPicker({
             icon={selection.includes(weekday) ? 'check' : 'plus'}
             label={formatWeekday(weekday)}
             isSelected={selection.includes(weekday)}
-            style={styles.dayChip}
+            style={styles.oneColumn}
             onPress={() => toggleWeekday(weekday)}
           />
         ))}
@@ -59,12 +60,8 @@ export function WeekdayPicker({
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.tight,
-  },
-  allDaysChip: { width: '100%' },
-  dayChip: { minWidth: '31.5%', gap: 4, paddingHorizontal: 2 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
+  oneColumn: { flexGrow: 1, minWidth: '31.5%', gap: 4, paddingHorizontal: 2 },
+  twoColumns: { width: '65.5%' },
+  threeColumns: { width: '100%' },
 });

@@ -8,14 +8,17 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SelectField } from '@/components/ui/SelectField';
 import { sizes, spacing } from '@/constants/theme';
+import { useMembership } from '@/context/AccountContext';
 import { useCategories } from '@/hooks/products/useCategories';
 import { t } from '@/services/i18n';
 import { useIsOffline } from '@/stores/connectivity';
+import { getCurrencySymbol } from '@/utils/numberFormat';
 import type { ProductForm } from '@/utils/products/productForm';
 
 import { CategoryNameSheet } from './CategoryNameSheet';
 
-export function DetailsSection({ form: { control } }: { form: ProductForm }): ReactNode {
+export function DetailsSection({ form: { control, setFocus } }: { form: ProductForm }): ReactNode {
+  const { storeCurrency } = useMembership();
   const isOffline = useIsOffline();
   const { data: categories = [] } = useCategories();
   const { value: categoryId, onChange: setCategoryId } = useController({
@@ -31,12 +34,19 @@ export function DetailsSection({ form: { control } }: { form: ProductForm }): Re
     <>
       <SectionHeading title={t('products.editor.details')} />
       <Card>
-        <FormTextField control={control} name="name" label={t('products.editor.name')} />
         <FormTextField
           control={control}
-          name="description"
-          label={t('products.editor.description')}
-          multiline
+          name="name"
+          label={t('products.editor.name')}
+          returnKeyType="next"
+          onSubmitEditing={() => setFocus('price')}
+        />
+        <FormTextField
+          control={control}
+          name="price"
+          label={t('products.editor.price')}
+          keyboardType="decimal-pad"
+          unit={getCurrencySymbol(storeCurrency)}
         />
         <View style={styles.categoryRow}>
           <View style={styles.categoryField}>
@@ -56,6 +66,12 @@ export function DetailsSection({ form: { control } }: { form: ProductForm }): Re
             onPress={() => setIsAddingCategory(true)}
           />
         </View>
+        <FormTextField
+          control={control}
+          name="description"
+          label={t('products.editor.description')}
+          multiline
+        />
       </Card>
       {isAddingCategory && (
         <CategoryNameSheet

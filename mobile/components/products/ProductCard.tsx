@@ -1,26 +1,22 @@
 import type { ProductRead } from '@jaras/api-client';
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Toggle } from '@/components/ui/Toggle';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { useMembership } from '@/context/AccountContext';
 import { useAvailabilityControls } from '@/hooks/products/useQuickActions';
 import { t } from '@/services/i18n';
-import { getThumbnailUrl } from '@/services/images';
 import { useIsOffline } from '@/stores/connectivity';
 import { describeUnavailability } from '@/utils/products/availability';
 
 import { PriceLabel } from './PriceLabel';
+import { ProductThumbnail } from './ProductThumbnail';
 import { StockRow } from './StockRow';
-
-const THUMBNAIL_SIZE = 60;
 
 interface ProductCardProps {
   product: ProductRead;
@@ -35,7 +31,6 @@ export const ProductCard = memo(function ProductCard({
   const { storeTimezone } = useMembership();
   const isOffline = useIsOffline();
   const { isAvailable, changeAvailability } = useAvailabilityControls(product);
-  const [coverUrl] = product.imageUrls;
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -43,17 +38,7 @@ export const ProductCard = memo(function ProductCard({
           style={[styles.row, styles.flexible]}
           onPress={() => router.navigate(`/catalog/${product.id}`)}
         >
-          <View aria-hidden style={[styles.thumbnail, !isAvailable && styles.unavailable]}>
-            {coverUrl ? (
-              <Image
-                source={getThumbnailUrl(coverUrl)}
-                recyclingKey={coverUrl}
-                style={StyleSheet.absoluteFill}
-              />
-            ) : (
-              <Icon name="image" size={22} color={colors.controlBorder} />
-            )}
-          </View>
+          <ProductThumbnail url={product.imageUrls[0]} isDimmed={!isAvailable} />
           <View style={styles.flexible}>
             <AppText variant="label" weight={700} numberOfLines={2}>
               {product.name}
@@ -86,14 +71,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.tight, padding: spacing.gap },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   flexible: { flex: 1 },
-  thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.tile,
-    backgroundColor: colors.mutedFill,
-  },
-  unavailable: { opacity: 0.45 },
 });

@@ -19,8 +19,8 @@ import {
 } from '@/utils/products/productForm';
 
 import { DetailsSection } from './DetailsSection';
+import { DiscountSection } from './DiscountSection';
 import { ImagesSection } from './ImagesSection';
-import { PricingSection } from './PricingSection';
 import { ProductActions } from './ProductActions';
 import { StockSection } from './StockSection';
 
@@ -85,7 +85,7 @@ export function ProductEditor({
     <ScrollBody footer={footer}>
       <ImagesSection {...images} />
       <DetailsSection form={form} />
-      <PricingSection form={form} />
+      <DiscountSection form={form} />
       <StockSection form={form} product={product} />
       {product && <ProductActions product={product} onDeleted={closeScreen} />}
     </ScrollBody>

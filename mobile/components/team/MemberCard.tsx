@@ -1,6 +1,7 @@
 import type { MembershipRead } from '@jaras/api-client';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { StoreLogo } from '@/components/media/StoreLogo';
 import { Card } from '@/components/ui/Card';
@@ -21,15 +22,17 @@ export function MemberCard({ member }: { member: MembershipRead }): ReactNode {
         title={member.displayName}
         subtitle={member.email}
         leading={<StoreLogo name={member.displayName} logoUrl={null} size={42} />}
-        trailing={
-          isOwner ? (
-            <Tag tone="amber" label={t('team.roles.owner')} />
-          ) : (
-            <Icon name="chevron-right" size={18} color={colors.textMuted} />
-          )
-        }
+        trailing={!isOwner && <Icon name="chevron-right" size={18} color={colors.textMuted} />}
       />
-      {!isOwner && <PermissionTags permissions={member.permissions} />}
+      {isOwner ? (
+        <View style={styles.ownerTag}>
+          <Tag tone="amber" icon="award" label={t('team.roles.owner')} />
+        </View>
+      ) : (
+        <PermissionTags permissions={member.permissions} />
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ ownerTag: { alignSelf: 'flex-start' } });

@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { ToggleRow } from '@/components/ui/Toggle';
 import { t } from '@/services/i18n';
-import { ALL_PERMISSIONS, togglePermission } from '@/utils/team/permissions';
+import { ORDERED_PERMISSIONS, togglePermission } from '@/utils/team/permissions';
 
 import { PERMISSION_ICONS } from './permissionIcons';
 
@@ -22,7 +22,7 @@ export function PermissionToggles({ permissions, onChange }: PermissionTogglesPr
     <>
       <SectionHeading title={t('team.permissionsHeading')} />
       <Card>
-        {ALL_PERMISSIONS.map((permission, index) => (
+        {ORDERED_PERMISSIONS.map((permission, index) => (
           <Fragment key={permission}>
             {index > 0 && <Divider />}
             <ToggleRow

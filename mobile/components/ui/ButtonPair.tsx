@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
-/** Two buttons of equal width on one line. */
+/** Two buttons side by side, or one above the other if large text does not fit. */
 export function ButtonPair({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
   return (
     <View style={styles.row}>
@@ -14,6 +14,6 @@ export function ButtonPair({ children }: { children: [ReactNode, ReactNode] }): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.tight },
-  column: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
+  column: { flexGrow: 1, minWidth: '48%' },
 });

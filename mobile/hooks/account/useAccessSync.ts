@@ -38,7 +38,9 @@ function isVoluntaryLoss({ kind, membership }: AccessLoss): boolean {
 function handleAccessLosses(losses: AccessLoss[]): void {
   useConfirmationStore.getState().pending?.resolve(false);
   void queryClient.resetQueries(FILTERED_QUERIES);
-  if (losses.some(({ lostPermissions }) => lostPermissions.includes('orders'))) {
+  const lostPermissions = losses.flatMap((loss) => loss.lostPermissions);
+  // Chat photos, tickets, statements and invoices are files, outside the query cache.
+  if (lostPermissions.includes('orders') || lostPermissions.includes('finance')) {
     void eraseCachedFiles();
   }
   const messages = losses.filter((loss) => !isVoluntaryLoss(loss)).map(describeAccessLoss);

@@ -32,7 +32,7 @@ export const auth: Arabic<'auth'> = {
   invite: {
     title: 'انضم إلى فريق متجرك',
     subtitle: 'أدخل الرمز الذي وصلك من صاحب المتجر.',
-    hasAccount: 'لديّ حساب من قبل',
+    hasAccount: 'لديّ حساب بالفعل',
     emailRegistered: 'لهذا البريد حساب بالفعل. أدخل كلمة مروره.',
     submit: 'انضم إلى المتجر',
   },

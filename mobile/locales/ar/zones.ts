@@ -19,7 +19,11 @@ export const zones: Arabic<'zones'> = {
     hint: 'التوصيل متاح للعملاء داخل مناطقك فقط. ارسم أول منطقة حول متجرك.',
   },
   missing: { title: 'حُذفت هذه المنطقة', hint: 'ارجع لترى مناطقك الحالية.' },
-  terms: { fee: 'الرسوم {{amount}}', free: 'توصيل مجاني', minOrder: 'أقل طلب {{amount}}' },
+  terms: {
+    fee: 'الرسوم {{amount}}',
+    free: 'توصيل مجاني',
+    minOrder: 'أقل\u00A0طلب\u00A0{{amount}}',
+  },
   deletion: {
     label: 'حذف {{name}}',
     title: 'حذف {{name}}؟',

@@ -33,7 +33,7 @@ export const products = {
     stepper: 'stock of {{name}}',
     changeFailed: "Couldn't change the stock of {{name}}. {{reason}}",
     track: 'Track stock',
-    trackHint: 'Counts down and sells out at 0',
+    trackHint: 'Stops selling when none are left',
     quantity: 'Quantity in stock',
     reserved: '{{qty}} reserved',
     reservedNotice_one:
@@ -48,7 +48,6 @@ export const products = {
     name: 'Product name',
     description: 'Description (optional)',
     category: 'Category',
-    pricing: 'Price and discount',
     price: 'Price',
     priceNotPositive: 'The price must be more than 0.',
     stock: 'Availability and stock',
@@ -70,7 +69,7 @@ export const products = {
     end: 'Last day',
     noEnd: 'No end date',
     preview: 'Price after discount',
-    states: { scheduled: 'Scheduled', running: 'Running', over: 'Over' },
+    states: { scheduled: 'Scheduled', running: 'Running', over: 'Ended' },
     period: {
       scheduled: 'Starts {{date}}',
       running: 'Until the end of {{date}}',

@@ -13,7 +13,7 @@ export const zones = {
     hint: 'Customers can order delivery only inside a zone. Draw your first one around the store.',
   },
   missing: { title: 'This zone was deleted', hint: 'Go back to see your current zones.' },
-  terms: { fee: 'Fee {{amount}}', free: 'Free delivery', minOrder: 'Min {{amount}}' },
+  terms: { fee: 'Fee {{amount}}', free: 'Free delivery', minOrder: 'Min\u00A0{{amount}}' },
   deletion: {
     label: 'Delete {{name}}',
     title: 'Delete {{name}}?',

@@ -7,6 +7,7 @@ import { queryClient } from '@/services/queryClient';
 import { PERSISTED_QUERY, startQueryPersistence } from '@/services/queryPersistence';
 
 import { buildMembership, buildStore, STORE_ID, USER_ID } from '../support/account';
+import { testAdapters } from '../support/adapters';
 import { api } from '../support/api';
 import { fillFields } from '../support/fields';
 import { buildOrder } from '../support/orders';
@@ -66,6 +67,14 @@ test('losing the orders permission erases the cached chat photos', async () => {
   await receiveMemberships([productsMembership, cafeMembership]);
 
   expect(clearDiskCache).toHaveBeenCalled();
+});
+
+test('losing the finance permission deletes the shared statements and invoices', async () => {
+  await renderApp('/account', { memberships });
+
+  await receiveMemberships([{ ...productsMembership, permissions: ['orders'] }, cafeMembership]);
+
+  expect(testAdapters.files.deleteTemporaryFiles).toHaveBeenCalled();
 });
 
 test('a lost permission is named', async () => {

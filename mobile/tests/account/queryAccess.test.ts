@@ -1,7 +1,7 @@
 import * as client from '@jaras/api-client';
 
 import { canReadQuery, isFilteredByPermissions } from '@/utils/account/queryAccess';
-import { ALL_PERMISSIONS, togglePermission } from '@/utils/team/permissions';
+import { ORDERED_PERMISSIONS, togglePermission } from '@/utils/team/permissions';
 
 import { buildMembership, STORE_ID } from '../support/account';
 import { buildPage } from '../support/api';
@@ -35,7 +35,7 @@ describe.each([
   });
 
   test('is erased with every other permission', () => {
-    expect(canReadWithPermissions(togglePermission(ALL_PERMISSIONS, permission))).toBe(false);
+    expect(canReadWithPermissions(togglePermission(ORDERED_PERMISSIONS, permission))).toBe(false);
   });
 });
 

@@ -59,6 +59,15 @@ test('a retried creation reuses its requestId and keeps the edits made since', a
   expect(getRequestBodies('patch', ITEM_URL)).toEqual([{ endDate: '2027-09-24' }]);
 });
 
+test('the Ramadan preset asks for hours instead of closing the store', async () => {
+  await renderHours();
+  await pressControl('Add special hours');
+
+  await pressControl('Ramadan');
+
+  expect(screen.getByLabelText(/^Opens/)).toBeOnTheScreen();
+});
+
 test('the name and dates are required', async () => {
   await renderHours();
 

@@ -114,7 +114,7 @@ test('lowering the price revalidates a fixed discount', async () => {
 
 test.each([
   [/^First day/, '2027-01-12', 'Scheduled'],
-  [/^Last day/, '2027-01-10', 'Over'],
+  [/^Last day/, '2027-01-10', 'Ended'],
 ])('a discount with %s set to %s is %s', async (fieldName, date, expectedState) => {
   await openEditor(buildProduct({ discountType: 'percent', discountValue: '20.00' }));
 

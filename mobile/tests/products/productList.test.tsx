@@ -92,6 +92,15 @@ test('an empty catalog leads to the editor', async () => {
   expect(app.getPathname()).toBe('/catalog/new');
 });
 
+test('an empty catalog has no search field', async () => {
+  mockCatalog([]);
+  api.onGet(`/stores/${STORE_ID}/product-counts`).reply(200, { total: 0 });
+
+  await renderApp('/products');
+
+  expect(screen.queryByLabelText('Search products')).toBeNull();
+});
+
 test('a failed load can be retried', async () => {
   api.onGet(PRODUCTS_URL).reply(409, buildErrorBody('conflict'));
   await renderApp('/products');

@@ -3,7 +3,7 @@ import { Permission } from '@jaras/api-client';
 import { t } from '@/services/i18n';
 import { joinList } from '@/utils/bidi';
 
-export const ALL_PERMISSIONS = Object.values(Permission);
+export const ORDERED_PERMISSIONS = Object.values(Permission);
 export const DEFAULT_INVITE_PERMISSIONS: Permission[] = ['orders', 'products', 'reviews'];
 
 export function listPermissionNames(permissions: Permission[]): string {
@@ -15,7 +15,7 @@ export function togglePermission(
   permissions: Permission[],
   toggledPermission: Permission,
 ): Permission[] {
-  return ALL_PERMISSIONS.filter(
+  return ORDERED_PERMISSIONS.filter(
     (permission) => permissions.includes(permission) !== (permission === toggledPermission),
   );
 }

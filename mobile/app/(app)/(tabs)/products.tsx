@@ -17,6 +17,7 @@ export default function ProductsScreen(): ReactNode {
   const counts = useProductCounts();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<ProductFilter>();
+  const isCatalogEmpty = counts?.total === 0;
   const search = useDebouncedValue(searchText.trim());
 
   function clearCriteria(): void {
@@ -43,14 +44,20 @@ export default function ProductsScreen(): ReactNode {
   return (
     <Screen
       title={t('common.tabs.products')}
-      subtitle={counts && t('products.count', { count: counts.total })}
+      subtitle={counts?.total ? t('products.count', { count: counts.total }) : undefined}
       leading={null}
       actions={actions}
     >
-      <View style={styles.criteria}>
-        <SearchField label={t('products.search')} value={searchText} onChangeText={setSearchText} />
-        <ProductFilters value={filter} counts={counts} onChange={setFilter} />
-      </View>
+      {!isCatalogEmpty && (
+        <View style={styles.criteria}>
+          <SearchField
+            label={t('products.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <ProductFilters value={filter} counts={counts} onChange={setFilter} />
+        </View>
+      )}
       <ProductList search={search} filter={filter} onClearCriteria={clearCriteria} />
     </Screen>
   );

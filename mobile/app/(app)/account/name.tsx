@@ -53,6 +53,8 @@ export default function NameChangeScreen(): ReactNode {
           autoFocus
           autoComplete="name"
           autoCapitalize="words"
+          returnKeyType="done"
+          onSubmitEditing={() => submitForm()}
         />
       </ScrollBody>
     </Screen>

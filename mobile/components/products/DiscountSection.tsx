@@ -1,11 +1,8 @@
 import { DiscountType } from '@jaras/api-client';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { FieldFrame } from '@/components/ui/FieldFrame';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useMembership } from '@/context/AccountContext';
@@ -15,7 +12,7 @@ import type { ProductForm } from '@/utils/products/productForm';
 
 import { DiscountFields } from './DiscountFields';
 
-export function PricingSection({ form }: { form: ProductForm }): ReactNode {
+export function DiscountSection({ form }: { form: ProductForm }): ReactNode {
   const { control } = form;
   const currencySymbol = getCurrencySymbol(useMembership().storeCurrency);
   const { value: discountType, onChange } = useController({ control, name: 'discountType' }).field;
@@ -25,35 +22,22 @@ export function PricingSection({ form }: { form: ProductForm }): ReactNode {
   }));
   return (
     <>
-      <SectionHeading title={t('products.editor.pricing')} />
-      <Card>
-        <FormTextField
-          control={control}
-          name="price"
-          label={t('products.editor.price')}
-          keyboardType="decimal-pad"
-          unit={currencySymbol}
-        />
-        <FieldFrame label={t('products.discount.label')}>
-          <View style={styles.types}>
-            <SegmentedControl
-              label={t('products.discount.label')}
-              segments={segments}
-              value={discountType}
-              onChange={onChange}
-            />
-          </View>
-        </FieldFrame>
-        {discountType !== 'none' && (
+      <SectionHeading title={t('products.discount.label')} />
+      <SegmentedControl
+        label={t('products.discount.label')}
+        segments={segments}
+        value={discountType}
+        onChange={onChange}
+      />
+      {discountType !== 'none' && (
+        <Card>
           <DiscountFields
             form={form}
             valueLabel={t(`products.discount.value.${discountType}`)}
             unit={discountType === 'percent' ? '%' : currencySymbol}
           />
-        )}
-      </Card>
+        </Card>
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ types: { flex: 1, margin: 1 } });
