@@ -10,7 +10,7 @@ import {
 import { usePreferencesStore } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 
-import { USER_ID } from '../support/account';
+import { STORE_ID, USER_ID } from '../support/account';
 import { testAdapters } from '../support/adapters';
 import { api } from '../support/api';
 import { pressControl, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
@@ -91,7 +91,13 @@ describe('with an unsent message', () => {
   beforeEach(async () => {
     await renderApp('/account');
     await setNetworkState(false);
-    const message = { userId: USER_ID, orderId: 'order-1', clientId: 'id-1', text: 'On the way' };
+    const message = {
+      userId: USER_ID,
+      storeId: STORE_ID,
+      orderId: 'order-1',
+      clientId: 'id-1',
+      text: 'On the way',
+    };
     act(() => void useChatOutboxStore.setState({ messages: [message] }));
     await pressControl('Sign out');
   });
