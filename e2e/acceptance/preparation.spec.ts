@@ -18,16 +18,16 @@ test('the usual and busy minutes change the suggestion', async ({ openApp }) => 
   expect(small).toMatchObject({ baseMinutes: 20, busyMinutes: 20, minutes: 40 });
 });
 
-test('automatic rejection applies to an order that is already waiting', async ({ openApp }) => {
+test('automatic rejection gives a waiting order the full timeout', async ({ openApp }) => {
   const owner = await createOwner();
-  const { id, createdAt } = await submitOrder(await createCustomer(), owner);
+  const { id } = await submitOrder(await createCustomer(), owner);
   const page = await openApp(owner, '/settings/preparation');
 
   await page.getByRole('switch', { name: 'Reject unanswered orders' }).click();
+  const saveTime = Date.now();
   await clickButton(page, 'Save');
-  await clickButton(page, 'Save and apply');
 
   await expect(page.getByText('Saved')).toBeVisible();
   const { autoRejectAt } = await api.getOrder(id, owner.request);
-  expect(Date.parse(autoRejectAt!) - Date.parse(createdAt)).toBe(20 * 60 * 1000);
+  expect(Date.parse(autoRejectAt!) - saveTime).toBeGreaterThanOrEqual(20 * 60 * 1000);
 });

@@ -1,6 +1,5 @@
 import { createOwner, signInDemoOwner } from '../support/actors';
 import { captureScreen } from '../support/captureScreen';
-import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('preparation time with history', async ({ openApp, t }) => {
@@ -18,9 +17,6 @@ test('preparation time of a new store', async ({ openApp, t }) => {
   await expect(page.getByText(t('preparation.stats.emptyTitle'))).toBeVisible();
   await page.getByRole('switch').click();
   await captureScreen(page, 'preparation-auto-reject');
-
-  await clickButton(page, t('common.save'));
-  await captureScreen(page, 'preparation-confirmation');
 });
 
 test('preparation statistics that fail to load', async ({ openApp, page, t }) => {

@@ -91,6 +91,12 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.tight },
   row: { minHeight: sizes.touchTarget, gap: 4, paddingVertical: 7 },
   texts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  hours: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
-  intervals: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
+  hours: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+  },
+  intervals: { flexShrink: 1, alignItems: 'flex-end' },
 });

@@ -88,9 +88,9 @@ export function PrepSettingsFields({
               onChange={(autoRejectMinutes) => onEdit({ autoRejectMinutes })}
             />
             <Notice
-              tone="amber"
-              icon="alert-triangle"
-              message={t('preparation.autoReject.warning')}
+              tone="blue"
+              icon="info"
+              message={t('preparation.autoReject.waitingOrdersHint')}
             />
           </>
         )}

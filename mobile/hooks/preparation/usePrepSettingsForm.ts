@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useStoreUpdate } from '@/hooks/store/useStore';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { t } from '@/services/i18n';
-import { requestConfirmation } from '@/stores/confirmation';
 import { showSuccessMessage } from '@/stores/snackbar';
 import { pickChanges } from '@/utils/changes';
 
@@ -18,17 +17,7 @@ interface PrepSettingsForm {
   hasChanges: boolean;
   isSaving: boolean;
   editSettings: (edit: Partial<PrepSettings>) => void;
-  saveChanges: () => Promise<void>;
-}
-
-function confirmAutoRejection(minutes: number): Promise<boolean> {
-  const duration = t('common.time.minutes', { count: minutes });
-  return requestConfirmation({
-    title: t('preparation.autoReject.confirmTitle', { duration }),
-    message: t('preparation.autoReject.confirmMessage', { duration }),
-    confirmLabel: t('preparation.autoReject.confirm'),
-    isDestructive: true,
-  });
+  saveChanges: () => void;
 }
 
 /** Holds only the edited fields, so the others follow `store` and a save never reverts them. */
@@ -42,13 +31,7 @@ export function usePrepSettingsForm(store: PrepSettings): PrepSettingsForm {
     setChanges(pickChanges({ ...changes, ...edit }, store));
   }
 
-  async function saveChanges(): Promise<void> {
-    const { autoRejectMinutes } = changes;
-    const rejectsSooner =
-      autoRejectMinutes && autoRejectMinutes < (store.autoRejectMinutes ?? Infinity);
-    if (rejectsSooner && !(await confirmAutoRejection(autoRejectMinutes))) {
-      return;
-    }
+  function saveChanges(): void {
     storeUpdate.mutate(changes, {
       onSuccess() {
         setChanges({});

@@ -9,10 +9,7 @@ export const preparation: Arabic<'preparation'> = {
     hint: 'يرفض الطلب الذي لا يرد عليه أحد',
     timeout: 'الرفض بعد',
     timeoutHint: 'من لحظة وصول الطلب',
-    warning: 'ينطبق هذا أيضًا على الطلبات التي تنتظر الآن.',
-    confirmTitle: 'رفض الطلبات بعد {{duration}}؟',
-    confirmMessage: 'أي طلب جديد انتظر أكثر من {{duration}} سيُرفض فور الحفظ.',
-    confirm: 'حفظ وتطبيق',
+    waitingOrdersHint: 'الطلبات التي تنتظر الآن تأخذ المهلة كاملة من لحظة الحفظ.',
   },
   stats: {
     title: 'آخر 14 يومًا',

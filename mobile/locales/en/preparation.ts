@@ -7,11 +7,7 @@ export const preparation = {
     hint: "So that a customer isn't left waiting",
     timeout: 'Reject after',
     timeoutHint: 'Counted from arrival',
-    warning: 'This also applies to orders that are already waiting.',
-    confirmTitle: 'Reject orders after {{duration}}?',
-    confirmMessage:
-      'Any new order that has already waited {{duration}} is rejected as soon as you save.',
-    confirm: 'Save and apply',
+    waitingOrdersHint: 'Orders that are already waiting get the full time from when you save.',
   },
   stats: {
     title: 'Last 14 days',

@@ -101,28 +101,25 @@ describe('settings', () => {
 });
 
 describe('automatic rejection', () => {
-  test('enabling it requires confirming the effect on waiting orders', async () => {
+  test('enabling it sends 20 minutes', async () => {
     await renderPreparation();
 
     await pressControl('Reject unanswered orders', 'switch');
     await pressControl('Save');
-    expect(screen.getByText(/already waited 20 min is rejected/)).toBeOnTheScreen();
-    await pressControl('Save and apply');
 
     expect(getRequestBodies('patch', STORE_URL)).toEqual([{ autoRejectMinutes: 20 }]);
   });
 
-  test('a shorter timeout is not saved when its confirmation is cancelled', async () => {
+  test('the timeout changes in steps of 5 minutes', async () => {
     await renderPreparation({ autoRejectMinutes: 30 });
 
     await pressControl('Decrease Reject after');
     await pressControl('Save');
-    await pressControl('Cancel');
 
-    expect(getRequestBodies('patch', STORE_URL)).toEqual([]);
+    expect(getRequestBodies('patch', STORE_URL)).toEqual([{ autoRejectMinutes: 25 }]);
   });
 
-  test('disabling it sends null without confirmation', async () => {
+  test('disabling it sends null', async () => {
     await renderPreparation({ autoRejectMinutes: 30 });
 
     await pressControl('Reject unanswered orders', 'switch');
