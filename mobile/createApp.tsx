@@ -1,6 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ComponentType, Suspense, use, useEffect } from 'react';
+import { type ComponentType, type ReactNode, Suspense, use, useEffect } from 'react';
 
 import { type Adapters, setAdapters } from '@/adapters';
 import { CrashScreen } from '@/components/alerts/CrashScreen';
@@ -29,7 +29,7 @@ export function createApp({ adapters, apiUrl }: AppOptions): ComponentType {
   observeDeviceState();
   const restoration = restoreState().catch((error: unknown) => ({ error }));
 
-  function RestoredApp() {
+  function RestoredApp(): ReactNode {
     const failure = use(restoration);
     useEffect(() => SplashScreen.hide(), []);
     if (failure) {
@@ -38,7 +38,7 @@ export function createApp({ adapters, apiUrl }: AppOptions): ComponentType {
     return <ExpoRoot context={require.context('./app')} />;
   }
 
-  return function App() {
+  return function App(): ReactNode {
     return (
       <Suspense>
         <RestoredApp />

@@ -2,7 +2,7 @@ import { httpClient } from '@jaras/api-client';
 import { type AxiosError, type AxiosResponse, isCancel } from 'axios';
 
 import { synchronizeClock } from '@/services/serverClock';
-import { endSession } from '@/services/session';
+import { createBearerHeaders, endSession } from '@/services/session';
 import { useConnectivityStore } from '@/stores/connectivity';
 import { useSessionStore } from '@/stores/session';
 
@@ -13,7 +13,7 @@ export function getServerUrl(path: string): string {
 
 export function getSessionHeaders(): Record<string, string> {
   const { session } = useSessionStore.getState();
-  return session ? { Authorization: `Bearer ${session.token}` } : {};
+  return session ? createBearerHeaders(session.token) : {};
 }
 
 function observeResponse(response: AxiosResponse | undefined): void {

@@ -11,8 +11,8 @@ import { usePreferencesStore } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 import { showErrorMessage } from '@/stores/snackbar';
 
-function createRequestOptions(token: string): { headers: Record<string, string> } {
-  return { headers: { Authorization: `Bearer ${token}` } };
+export function createBearerHeaders(token: string): Record<string, string> {
+  return { Authorization: `Bearer ${token}` };
 }
 
 /**
@@ -21,7 +21,7 @@ function createRequestOptions(token: string): { headers: Record<string, string> 
  */
 async function revokeToken(token: string): Promise<void> {
   const revocation = new MutationObserver(queryClient, {
-    mutationFn: () => signOut(createRequestOptions(token)),
+    mutationFn: () => signOut({ headers: createBearerHeaders(token) }),
     networkMode: 'online',
     retry: (_failureCount, error) => error.isTransient,
     meta: { handlesError: true },
@@ -55,7 +55,7 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function startSession(token: string): Promise<void> {
-  const account = await getAccount(createRequestOptions(token));
+  const account = await getAccount({ headers: createBearerHeaders(token) });
   const userId = account.user.id;
   await getAdapters().tokenStorage.saveToken(token);
   await usePreferencesStore.setState({ userId });

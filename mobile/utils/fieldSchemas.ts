@@ -5,6 +5,9 @@ import { t } from '@/services/i18n';
 import { normalizeTypedText, parseAmount } from '@/utils/typedInput';
 
 const PHONE_NUMBER = /^\(?\+?[ ().-]*(\d[ ().-]*){5,15}$/;
+const MAX_PHONE_LENGTH = 32;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
 
 export function createOptionalTextSchema(max: number): z.ZodString {
   return z
@@ -44,18 +47,18 @@ export const emailAddressSchema = z
   .transform(normalizeTypedText)
   .pipe(z.email({ error: () => t('validation.email') }));
 
-export const phoneNumberSchema = createOptionalTextSchema(32)
+export const phoneNumberSchema = createOptionalTextSchema(MAX_PHONE_LENGTH)
   .transform(normalizeTypedText)
   .refine((text) => PHONE_NUMBER.test(text), { error: () => t('validation.phone') });
 
 const passwordTextSchema = z
   .string()
-  .max(128, { error: () => t('validation.tooLong', { max: 128 }) });
+  .max(MAX_PASSWORD_LENGTH, { error: () => t('validation.tooLong', { max: MAX_PASSWORD_LENGTH }) });
 
 export const currentPasswordSchema = passwordTextSchema.min(1, {
   error: () => t('validation.required'),
 });
 
-export const newPasswordSchema = passwordTextSchema.min(8, {
+export const newPasswordSchema = passwordTextSchema.min(MIN_PASSWORD_LENGTH, {
   error: () => t('validation.password'),
 });

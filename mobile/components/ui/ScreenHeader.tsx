@@ -34,6 +34,7 @@ interface HeaderControlsProps {
   children: ReactNode;
 }
 
+/** Has no `flex`, because a phone would wrap a control's text to the width left by the title. */
 function HeaderControls({ onWidthChange, children }: HeaderControlsProps): ReactNode {
   return (
     <View

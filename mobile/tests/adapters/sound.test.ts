@@ -62,7 +62,7 @@ test.each([
 
 test.each([
   ['resumes an alarm that the system paused', false, 2],
-  ['leaves a playing alarm alone', true, 1],
+  ['does not restart a playing alarm', true, 1],
 ])('the periodic check %s', async (_description, isPlaying, expectedPlayCount) => {
   deviceSound.startAlarm();
   const player = await waitForPlayer();
