@@ -51,6 +51,6 @@ export function DeliveryFailure({ message }: { message: QueuedMessage }): ReactN
 }
 
 const styles = StyleSheet.create({
-  failure: { alignItems: 'flex-end', gap: 6, marginTop: 6 },
+  failure: { maxWidth: '80%', alignSelf: 'flex-end', alignItems: 'flex-end', gap: 6, marginTop: 6 },
   actions: { flexDirection: 'row', gap: spacing.tight },
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { notificationAsync } from 'expo-haptics';
+import * as Haptics from 'expo-haptics';
 
 import { STORE_ID } from '../support/account';
 import { testAdapters } from '../support/adapters';
@@ -8,8 +8,7 @@ import { NOW } from '../support/appState';
 import { buildOrder } from '../support/orders';
 import { advanceTime, pressControl, receiveFrame, renderApp } from '../support/renderApp';
 
-jest.mock('expo-haptics');
-
+const hapticSpy = jest.spyOn(Haptics, 'notificationAsync');
 const { playSound } = testAdapters.sound;
 
 function buildOrderDueIn(seconds: number, version = 1) {
@@ -31,7 +30,7 @@ test('an order that becomes overdue gives one sound and one haptic', async () =>
   await receiveFrame({ type: 'order.updated', data: buildOrderDueIn(10, 2) });
 
   expect(playSound.mock.calls).toEqual([['overdue']]);
-  expect(notificationAsync).toHaveBeenCalledTimes(1);
+  expect(hapticSpy).toHaveBeenCalledTimes(1);
 });
 
 test('the message of an overdue order leads to it', async () => {

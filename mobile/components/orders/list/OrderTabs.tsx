@@ -30,7 +30,8 @@ export function OrderTabs(props: OrderTabsProps): ReactNode {
       label={t('orders.tabsLabel')}
       segments={[
         ...openSegments,
-        { value: 'closed', label: t('orders.closedTab'), count: closedCount },
+        // A segment with a count is laid out differently, so this one waits for the others.
+        { value: 'closed', label: t('orders.closedTab'), count: openOrders && closedCount },
       ]}
     />
   );
