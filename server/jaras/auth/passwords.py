@@ -5,11 +5,12 @@ from concurrent.futures import ThreadPoolExecutor
 
 from passlib.context import CryptContext
 
+# glibc returns a freed block to the system only above 32 MiB; a smaller one stays resident.
 _HASHER = CryptContext(
-    schemes=["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=2, argon2__parallelism=1
+    schemes=["argon2"], argon2__memory_cost=46 * 1024, argon2__rounds=1, argon2__parallelism=1
 )
 # Bounds the CPU and memory that a burst of sign-ins can take from order traffic.
-_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
+_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="argon2")
 
 
 async def hash_password(password: str) -> str:
