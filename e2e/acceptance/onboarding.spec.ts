@@ -32,6 +32,7 @@ async function registerOwner(page: Page, t: TFunction, email: string) {
   await tapMap(page.getByLabel(t('store.pin.map')), [20, 20]);
   await clickButton(page, 'Confirm location');
   await clickButton(page, 'Create store');
+  await expect(page).toHaveURL('/');
 }
 
 test('acceptance 1: new store', async ({ openApp, t }) => {
