@@ -12,6 +12,7 @@ from jaras.auth.tokens import create_session_token, decode_token
 from jaras.core.clock import get_current_time
 from jaras.core.errors import UnauthenticatedError
 from jaras.core.events import AccessChangedEvent, publish_event
+from jaras.core.rows import fetch_rows
 from jaras.core.settings import Settings
 from jaras.stores.models import Store
 from jaras.team.models import Membership
@@ -69,7 +70,7 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
 
 async def _resume_session(session: AsyncSession, session_id: UUID) -> UserPrincipal:
     now = get_current_time()
-    rows = (await session.execute(_SELECT_SESSION_ACCESS, {"session_id": session_id})).all()
+    rows = await fetch_rows(session, _SELECT_SESSION_ACCESS, session_id=session_id)
     if not rows or rows[0].expires_at <= now:
         raise UnauthenticatedError("The session is revoked or expired")
     expires_at = now + SESSION_IDLE_TIMEOUT

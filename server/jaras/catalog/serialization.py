@@ -25,18 +25,14 @@ def add_computed_fields(
     column_values: Mapping[str, Any], now: datetime, local_date: date
 ) -> dict[str, Any]:
     product = SimpleNamespace(**column_values)
-    available = is_product_available(product, now)
-    stock_level = get_stock_level(product)
-    return {
-        **column_values,
-        "discounted_price": calculate_discounted_price(product, local_date),
-        "discount_state": get_discount_state(product, local_date),
-        "available": available,
-        "unavailable_until": None if available else product.unavailable_until,
-        "available_qty": get_available_qty(product),
-        "stock_level": stock_level,
-        "sold_out": stock_level is StockLevel.SOLD_OUT,
-    }
+    product.discounted_price = calculate_discounted_price(product, local_date)
+    product.discount_state = get_discount_state(product, local_date)
+    product.available_qty = get_available_qty(product)
+    product.stock_level = get_stock_level(product)
+    product.sold_out = product.stock_level is StockLevel.SOLD_OUT
+    if is_product_available(product, now):
+        product.available, product.unavailable_until = True, None
+    return vars(product)
 
 
 def serialize_product(product: Product, timezone: str) -> ProductRead:

@@ -44,11 +44,11 @@ def get_chat_closing_time(order: Order) -> datetime | None:
 async def load_message_page(
     session: AsyncSession, reader: Participant, query: PageQuery
 ) -> MessagePage:
-    statement = select(Message).where(Message.order_id == reader.order.id)
+    statement = select(Message.__table__).where(Message.order_id == reader.order.id)
     paginator = Paginator(statement, [Message.sequence], descending=True)
     rows, cursor = await paginator.fetch_page(session, query)
     return MessagePage(
-        items=[serialize_message(row.Message, reader.order, reader.side) for row in reversed(rows)],
+        items=[serialize_message(row, reader.order, reader.side) for row in reversed(rows)],
         next_cursor=cursor,
         closes_at=get_chat_closing_time(reader.order),
     )

@@ -10,6 +10,7 @@ from jaras.chat.models import Message, SenderType
 from jaras.chat.schemas import MessageRead
 from jaras.core.events import Audience
 from jaras.core.permissions import Permission
+from jaras.core.rows import ColumnRow
 from jaras.orders.access import authorize_order
 from jaras.orders.models import Order
 
@@ -42,7 +43,9 @@ def get_audience(order: Order, side: SenderType) -> Audience:
     return Audience(store_id=order.store_id, permission=Permission.ORDERS)
 
 
-def serialize_message(message: Message, order: Order, reader_side: SenderType) -> MessageRead:
+def serialize_message(
+    message: Message | ColumnRow, order: Order, reader_side: SenderType
+) -> MessageRead:
     hides_sender = reader_side is SenderType.CUSTOMER and message.sender_type is SenderType.STORE
     return MessageRead(
         id=message.id,

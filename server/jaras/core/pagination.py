@@ -8,11 +8,12 @@ from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, bindparam, literal, tuple_
+from sqlalchemy import ColumnElement, Select, bindparam, literal, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from jaras.core.errors import InvalidInputError
+from jaras.core.rows import ColumnRow, fetch_rows
 from jaras.core.schemas import CalendarDate, Schema, Text, Timestamp
 
 ItemT = TypeVar("ItemT")
@@ -43,7 +44,7 @@ class Page(Schema, Generic[ItemT]):
 
 
 class Paginator:
-    """Reads `statement` page by page. The columns of `sort_key` must be non-null and unique.
+    """Reads the columns of `statement` page by page. `sort_key` must be non-null and unique.
 
     A frequent list keeps one instance and binds `parameters`, which saves building its SQL again.
     """
@@ -63,15 +64,14 @@ class Paginator:
 
     async def fetch_page(
         self, session: AsyncSession, query: PageQuery, **parameters: object
-    ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+    ) -> tuple[Sequence[ColumnRow], str | None]:
         """Return one page of rows and the cursor of the next page."""
         statement = self._statement
         if query.cursor is not None:
             columns = tuple_(*self._sort_key)
             values = tuple_(*_decode_cursor(query.cursor, self._sort_key))
             statement = statement.where(columns < values if self._descending else columns > values)
-        result = await session.execute(statement, {"row_limit": query.limit + 1, **parameters})
-        rows = result.all()
+        rows = await fetch_rows(session, statement, row_limit=query.limit + 1, **parameters)
         if len(rows) <= query.limit:
             return rows, None
         last_values = rows[query.limit - 1][-len(self._sort_key) :]

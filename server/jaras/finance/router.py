@@ -86,12 +86,15 @@ async def list_invoices(
     member: FinanceMember, query: Annotated[PageQuery, Query()], session: DatabaseSession
 ) -> InvoicePage:
     """List commission invoices, newest period first."""
-    invoices = select(Invoice).where(Invoice.store_id == member.store_id)
-    paginator = Paginator(invoices, [Invoice.period_start], descending=True)
+    statement = select(Invoice.id).where(Invoice.store_id == member.store_id)
+    paginator = Paginator(statement, [Invoice.period_start], descending=True)
     rows, next_cursor = await paginator.fetch_page(session, query)
-    return InvoicePage.model_validate(
-        {"items": [row.Invoice for row in rows], "next_cursor": next_cursor}
+    invoices = await session.scalars(
+        select(Invoice)
+        .where(Invoice.id.in_(row.id for row in rows))
+        .order_by(Invoice.period_start.desc())
     )
+    return InvoicePage.model_validate({"items": invoices.all(), "next_cursor": next_cursor})
 
 
 @staff_router.get(

@@ -76,11 +76,12 @@ async def list_special_hours(
 ) -> SpecialHoursPage:
     """List the current and future special hours by start date."""
     is_unexpired = await load_unexpired_condition(session, member.store_id, member.store_timezone)
-    statement = select(SpecialHours).where(SpecialHours.store_id == member.store_id, is_unexpired)
+    statement = select(SpecialHours.__table__).where(
+        SpecialHours.store_id == member.store_id, is_unexpired
+    )
     sort_key = (SpecialHours.start_date, SpecialHours.created_at, SpecialHours.id)
     rows, cursor = await Paginator(statement, sort_key).fetch_page(session, query)
-    items = [SpecialHoursRead.model_validate(row[0]) for row in rows]
-    return SpecialHoursPage(items=items, next_cursor=cursor)
+    return SpecialHoursPage.model_validate({"items": rows, "next_cursor": cursor})
 
 
 @router.post("/stores/{store_id}/special-hours")

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import bindparam
+from sqlalchemy import ARRAY, Text, any_, bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.chat.models import Message
@@ -21,7 +21,8 @@ from jaras.reviews.models import Review
 MAX_PREVIEW_LENGTH = 140
 
 _MARK_ORDER_ALERTS_READ = build_mark_read_statement(
-    Notification.ref_id == bindparam("order_id"), Notification.kind.in_(bindparam("kinds"))
+    Notification.ref_id == bindparam("order_id"),
+    Notification.kind == any_(bindparam("kinds", type_=ARRAY(Text))),
 )
 
 

@@ -58,7 +58,7 @@ def build_mark_read_statement(*conditions: ColumnElement[bool]) -> Update:
         .where(Notification.id.in_(unread_ids))
         .values(read_at=CURRENT_TIME)
         .returning(Notification.id)
-        .execution_options(synchronize_session=False)
+        .execution_options(dml_strategy="core_only")
     )
 
 

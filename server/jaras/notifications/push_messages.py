@@ -7,11 +7,12 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.auth.models import User, UserSession
+from jaras.core.rows import ColumnRow
 from jaras.core.senders import PushMessage
 from jaras.notifications.kinds import NotificationType, list_permitted_kinds
 from jaras.notifications.models import DeviceToken, Notification, PushDelivery
 from jaras.notifications.push_queue import CURRENT_TIME, MAX_ATTEMPT_COUNT
-from jaras.notifications.rendering import NotificationRow, render_notification
+from jaras.notifications.rendering import render_notification
 from jaras.notifications.translations import TRANSLATIONS
 from jaras.stores.models import Store
 from jaras.team.models import Membership
@@ -58,12 +59,12 @@ async def load_push_messages(
     return messages
 
 
-def _create_test_message(row: NotificationRow) -> PushMessage:
+def _create_test_message(row: ColumnRow) -> PushMessage:
     title, body = TRANSLATIONS[row.language].test_alert
     return PushMessage(row.token, row.platform, title, body, {"type": "test"}, is_urgent=True)
 
 
-def _create_alert_message(row: NotificationRow) -> PushMessage:
+def _create_alert_message(row: ColumnRow) -> PushMessage:
     alert = render_notification(row, row.language)
     data = {
         "notificationId": str(alert.id),

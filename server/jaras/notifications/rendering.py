@@ -4,18 +4,15 @@ from decimal import Decimal
 from typing import Any
 
 from babel.numbers import get_currency_symbol
-from sqlalchemy import Row
 
 from jaras.core.language import Language
+from jaras.core.rows import ColumnRow
 from jaras.notifications.kinds import TYPES_BY_KIND, AlertKind
 from jaras.notifications.schemas import NotificationRead
 from jaras.notifications.translations import TRANSLATIONS, PluralForms, Translation
 
-# A result row that has every column of `Notification`.
-NotificationRow = Row[*tuple[Any, ...]]
 
-
-def render_notification(row: NotificationRow, language: Language) -> NotificationRead:
+def render_notification(row: ColumnRow, language: Language) -> NotificationRead:
     translation = TRANSLATIONS[language]
     template = translation.templates[row.kind]
     fields = row.parameters | _format_fields(row, translation)
@@ -39,7 +36,7 @@ def _isolate_direction(text: str) -> str:
     return f"\N{FIRST STRONG ISOLATE}{text}\N{POP DIRECTIONAL ISOLATE}"
 
 
-def _format_fields(row: NotificationRow, translation: Translation) -> dict[str, str]:
+def _format_fields(row: ColumnRow, translation: Translation) -> dict[str, str]:
     parameters = row.parameters
     match row.kind:
         case AlertKind.NEW_ORDER:

@@ -5,9 +5,10 @@ from typing import TypeVar
 from jaras.auth.principals import Principal, UserPrincipal
 from jaras.core.errors import NotFoundError
 from jaras.core.permissions import Permission
-from jaras.orders.models import Order, OrderRow
+from jaras.core.rows import ColumnRow
+from jaras.orders.models import Order
 
-OrderT = TypeVar("OrderT", Order, OrderRow)
+OrderT = TypeVar("OrderT", Order, ColumnRow)
 
 
 def authorize_order(principal: Principal, order: OrderT | None) -> OrderT:

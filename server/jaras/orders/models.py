@@ -4,14 +4,11 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Row, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from jaras.core.models import CreationTime, Model, PrimaryKey
-
-# The columns of an order, selected without the cost of an ORM entity.
-OrderRow = Row[*tuple[Any, ...]]
 
 _IS_CLOSED = text("closed_at IS NOT NULL")
 

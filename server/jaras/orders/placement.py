@@ -15,6 +15,7 @@ from jaras.core.clock import get_current_time, get_local_date
 from jaras.core.errors import InvalidInputError, NotFoundError
 from jaras.core.locks import acquire_advisory_lock
 from jaras.core.money import ZERO
+from jaras.core.rows import fetch_rows
 from jaras.core.text import create_search_key
 from jaras.customers.models import Customer
 from jaras.hours.schedules import load_availability
@@ -54,8 +55,8 @@ _INCREMENT_COUNTER = (
     .returning(OrderCounter.last_number)
     .execution_options(dml_strategy="core_only")
 )
-_SELECT_STATUS = select(Store.status, Store.status_until).where(
-    Store.id == bindparam("store_id"), Store.archived_at.is_(None)
+_SELECT_STATUS = select(Store.archived_at, Store.status, Store.status_until).where(
+    Store.id == bindparam("store_id")
 )
 
 
@@ -123,8 +124,8 @@ async def _insert_order(session: AsyncSession, order: Order, items: list[OrderIt
     order.created_at = order.updated_at = get_current_time()
     order.remind_at = order.created_at + REMINDER_INTERVAL
     # The store may have been archived or closed while this transaction waited for its locks.
-    store = (await session.execute(_SELECT_STATUS, {"store_id": order.store_id})).first()
-    if store is None:
+    [store] = await fetch_rows(session, _SELECT_STATUS, store_id=order.store_id)
+    if store.archived_at is not None:
         raise NotFoundError
     if resolve_status(store.status, store.status_until, order.created_at) is StoreStatus.CLOSED:
         raise StoreClosedError("The store is closed")

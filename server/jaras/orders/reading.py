@@ -24,14 +24,13 @@ from sqlalchemy.orm import InstrumentedAttribute
 from jaras.auth.models import User
 from jaras.chat.models import Message, SenderType
 from jaras.core.errors import NotFoundError
-from jaras.core.rows import convert_rows
+from jaras.core.rows import ColumnRow, convert_rows, fetch_rows
 from jaras.orders.deadlines import AUTO_REJECT_AT, ESTIMATED_DELIVERY_AT
 from jaras.orders.models import (
     Order,
     OrderActor,
     OrderEvent,
     OrderItem,
-    OrderRow,
     OrderStage,
     OrderStatus,
     get_stage,
@@ -98,7 +97,7 @@ _UNREAD_MESSAGE_COUNT = select(func.count()).where(
 )
 
 SELECT_ORDERS = select(
-    *Order.__table__.columns,
+    *(column for column in Order.__table__.columns if column.name in OrderDetail.model_fields),
     Store.currency,
     AUTO_REJECT_AT.label("auto_reject_at"),
     ESTIMATED_DELIVERY_AT.label("estimated_delivery_at"),
@@ -106,16 +105,17 @@ SELECT_ORDERS = select(
     _UNREAD_MESSAGE_COUNT.label("unread_message_count"),
 ).join_from(Order, Store)
 
-_SELECT_ORDER_WITH_EVENTS = SELECT_ORDERS.add_columns(_EVENTS.label("events")).where(
-    Order.id == bindparam("order_id")
-)
+_SELECT_ORDER_WITH_EVENTS = SELECT_ORDERS.add_columns(
+    Order.customer_id, _EVENTS.label("events")
+).where(Order.id == bindparam("order_id"))
 
 
-async def load_order_row(session: AsyncSession, order_id: UUID) -> OrderRow:
-    row = (await session.execute(_SELECT_ORDER_WITH_EVENTS, {"order_id": order_id})).first()
-    if row is None:
+async def load_order_row(session: AsyncSession, order_id: UUID) -> ColumnRow:
+    await session.flush()
+    rows = await fetch_rows(session, _SELECT_ORDER_WITH_EVENTS, order_id=order_id)
+    if not rows:
         raise NotFoundError
-    return row
+    return rows[0]
 
 
 async def load_order_detail(session: AsyncSession, order_id: UUID) -> OrderDetail:
@@ -126,17 +126,17 @@ async def load_customer_order(session: AsyncSession, order_id: UUID) -> Customer
     return build_customer_order(await load_order_row(session, order_id))
 
 
-async def build_order_detail(session: AsyncSession, row: OrderRow) -> OrderDetail:
+async def build_order_detail(session: AsyncSession, row: ColumnRow) -> OrderDetail:
     [fields] = await build_staff_fields(session, row.store_id, [row])
     return OrderDetail.model_validate(fields)
 
 
-def build_customer_order(row: OrderRow) -> CustomerOrder:
+def build_customer_order(row: ColumnRow) -> CustomerOrder:
     return CustomerOrder.model_validate(_build_fields([row])[0])
 
 
 async def build_staff_fields(
-    session: AsyncSession, store_id: UUID, rows: Sequence[OrderRow]
+    session: AsyncSession, store_id: UUID, rows: Sequence[ColumnRow]
 ) -> list[dict[str, Any]]:
     """Return the fields of `OrderRead` for each of `rows`, which `SELECT_ORDERS` produced."""
     orders = _build_fields(rows)
@@ -150,7 +150,7 @@ async def build_staff_fields(
     return orders
 
 
-def _build_fields(rows: Sequence[OrderRow]) -> list[dict[str, Any]]:
+def _build_fields(rows: Sequence[ColumnRow]) -> list[dict[str, Any]]:
     orders = convert_rows(rows)
     for order in orders:
         order["stage"] = get_stage(order["status"], order["delivery_status"])

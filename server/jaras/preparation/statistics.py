@@ -4,13 +4,14 @@ from collections.abc import Sequence
 from datetime import date, timedelta
 from typing import Any
 
-from sqlalchemy import Date, Integer, Row, Select, cast, func, select, tuple_
+from sqlalchemy import Date, Integer, Select, cast, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.auth.principals import Member
 from jaras.core.clock import get_current_time, get_day_start, get_local_date
 from jaras.core.money import ZERO
 from jaras.core.permissions import Permission
+from jaras.core.rows import ColumnRow
 from jaras.orders.models import Order, OrderStatus
 from jaras.preparation.schemas import PrepStats, TodaySummary
 from jaras.preparation.suggestions import ACTUAL_MINUTES
@@ -19,8 +20,6 @@ STATS_DAY_COUNT = 14
 SLOWEST_HOUR_COUNT = 3
 # With fewer orders, one late order would make its hour the slowest.
 MIN_ORDERS_PER_HOUR = 3
-
-MetricsRow = Row[*tuple[Any, ...]]
 
 
 def _select_metrics(member: Member, first_day: date, last_day: date) -> Select[*tuple[Any, ...]]:
@@ -63,7 +62,7 @@ async def load_prep_stats(session: AsyncSession, member: Member) -> PrepStats:
     )
 
 
-def _find_slowest_hours(rows: Sequence[MetricsRow]) -> list[MetricsRow]:
+def _find_slowest_hours(rows: Sequence[ColumnRow]) -> list[ColumnRow]:
     hours = [row for row in rows if row.hour is not None and row.order_count >= MIN_ORDERS_PER_HOUR]
     hours.sort(key=lambda row: (-row.average_actual_minutes, row.hour))
     return hours[:SLOWEST_HOUR_COUNT]

@@ -2,12 +2,10 @@
 
 import math
 from datetime import datetime, timedelta
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
     Float,
-    Row,
     Select,
     bindparam,
     func,
@@ -20,6 +18,7 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jaras.core.clock import get_current_time
+from jaras.core.rows import ColumnRow, fetch_rows
 from jaras.orders.models import Order
 from jaras.preparation.models import (
     MAX_MEDIUM_ITEM_COUNT,
@@ -119,8 +118,8 @@ async def load_prep_suggestions(
 ) -> dict[OrderSize, PrepSuggestion]:
     """Return the suggestion for each order size, with one statement."""
     now = get_current_time()
-    rows = await session.execute(
-        _SELECT_SUGGESTION_INPUTS, {"store_id": store_id, "window_start": now - HISTORY_WINDOW}
+    rows = await fetch_rows(
+        session, _SELECT_SUGGESTION_INPUTS, store_id=store_id, window_start=now - HISTORY_WINDOW
     )
     return {
         OrderSize(row.size): calculate_suggestion(
@@ -136,7 +135,7 @@ async def load_prep_suggestions(
 
 async def load_extra_minutes(session: AsyncSession, store_id: UUID) -> tuple[int, int]:
     """Return the load minutes and the busy minutes that a suggestion includes now."""
-    row = (await session.execute(_SELECT_WORKLOAD, {"store_id": store_id})).one()
+    [row] = await fetch_rows(session, _SELECT_WORKLOAD, store_id=store_id)
     return _get_load_minutes(row.preparing_count), _get_busy_minutes(row, get_current_time())
 
 
@@ -144,6 +143,6 @@ def _get_load_minutes(preparing_count: int) -> int:
     return min(preparing_count, MAX_LOAD_MINUTES)
 
 
-def _get_busy_minutes(workload: Row[*tuple[Any, ...]], now: datetime) -> int:
+def _get_busy_minutes(workload: ColumnRow, now: datetime) -> int:
     is_busy = resolve_status(workload.status, workload.status_until, now) is StoreStatus.BUSY
     return int(workload.busy_extra_minutes) if is_busy else 0

@@ -33,10 +33,10 @@ async def list_zones(
     query: Annotated[PageQuery, Query()], member: SettingsMember, session: DatabaseSession
 ) -> ZonePage:
     """List the zones, oldest first."""
-    statement = select(DeliveryZone).where(DeliveryZone.store_id == member.store_id)
+    statement = select(DeliveryZone.__table__).where(DeliveryZone.store_id == member.store_id)
     sort_key = (DeliveryZone.created_at, DeliveryZone.id)
     rows, cursor = await Paginator(statement, sort_key).fetch_page(session, query)
-    return ZonePage(items=[ZoneRead.model_validate(row[0]) for row in rows], next_cursor=cursor)
+    return ZonePage.model_validate({"items": rows, "next_cursor": cursor})
 
 
 @staff_router.post("/stores/{store_id}/zones")
