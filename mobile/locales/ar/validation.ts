@@ -5,7 +5,7 @@ export const validation: Arabic<'validation'> = {
   tooLong: 'النص طويل. أقصى عدد للأحرف {{max}}.',
   integer: 'أدخل عددًا صحيحًا من {{min}} إلى {{max}}.',
   email: 'أدخل بريدًا إلكترونيًا صحيحًا.',
-  phone: 'أدخل رقم هاتف من 6 إلى 15 رقمًا.',
+  phone: 'أدخل رقم هاتف من 5 إلى 15 رقمًا.',
   password: 'استخدم 8 أحرف على الأقل.',
   amount: {
     invalid: 'أدخل مبلغًا مثل 12.50',

@@ -3,7 +3,7 @@ export const validation = {
   tooLong: 'Use {{max}} characters at most.',
   integer: 'Enter a whole number from {{min}} to {{max}}.',
   email: 'Enter a full e-mail address.',
-  phone: 'Enter a phone number with 6 to 15 digits.',
+  phone: 'Enter a phone number with 5 to 15 digits.',
   password: 'Use at least 8 characters.',
   amount: {
     invalid: 'Enter an amount such as 12.50.',
