@@ -14,7 +14,13 @@ import {
   selectOrderTab,
   TRANSITION_URL,
 } from '../support/orderScreens';
-import { advanceTime, pressControl, receiveFrame, renderApp, settleRequests } from '../support/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  receiveFrame,
+  renderApp,
+  settleRequests,
+} from '../support/renderApp';
 
 const requestId = expect.any(String);
 

@@ -2,7 +2,13 @@ import type { ReviewRead } from '@jaras/api-client';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { api, buildErrorBody, getRequestBodies } from '../support/api';
-import { pressControl, receiveFrame, renderApp, setNetworkState, settleRequests } from '../support/renderApp';
+import {
+  pressControl,
+  receiveFrame,
+  renderApp,
+  setNetworkState,
+  settleRequests,
+} from '../support/renderApp';
 import { buildReview, mockReviews, REVIEWS_URL } from '../support/reviews';
 
 const REPLY_URL = '/reviews/review-1/reply';

@@ -66,22 +66,24 @@ export function FulfilmentCard({ order }: { order: OrderRead }): ReactNode {
         subtitle={joinParts(zoneName && t('orderDetail.delivery.zone', { name: zoneName }), phone)}
       />
       {lat !== null && lng !== null && <DeliveryMap coordinate={{ lat, lng }} />}
-      {order.closedAt === null && (<View style={styles.buttons}>
-        <Button
-          variant="outline"
-          icon="copy"
-          label={t('common.copy')}
-          accessibilityLabel={t('orderDetail.delivery.copy')}
-          onPress={() => copyAddress(order)}
-        />
-        <Button
-          variant="outline"
-          icon="share-2"
-          label={t('orderDetail.delivery.share')}
-          onPress={() => shareAddress(order)}
-          style={styles.shareButton}
-        />
-      </View>)}
+      {order.closedAt === null && (
+        <View style={styles.buttons}>
+          <Button
+            variant="outline"
+            icon="copy"
+            label={t('common.copy')}
+            accessibilityLabel={t('orderDetail.delivery.copy')}
+            onPress={() => copyAddress(order)}
+          />
+          <Button
+            variant="outline"
+            icon="share-2"
+            label={t('orderDetail.delivery.share')}
+            onPress={() => shareAddress(order)}
+            style={styles.shareButton}
+          />
+        </View>
+      )}
     </Card>
   );
 }

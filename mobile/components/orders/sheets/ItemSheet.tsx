@@ -96,21 +96,23 @@ export function ItemSheet({
       onClose={onClose}
       footer={footer}
     >
-      {item.qty > 1 && (<Stepper
-        label={t('orderDetail.item.quantity')}
-        value={qty}
-        min={0}
-        max={item.qty - 1}
-        buttonSize={sizes.mainButton}
-        onChange={setQty}
-      >
-        <AppText variant="display" isTabular>
-          {qty}
-        </AppText>
-        <AppText variant="meta" color={colors.textMuted}>
-          {t('orderDetail.item.orderedQty', { qty: item.qty })}
-        </AppText>
-      </Stepper>)}
+      {item.qty > 1 && (
+        <Stepper
+          label={t('orderDetail.item.quantity')}
+          value={qty}
+          min={0}
+          max={item.qty - 1}
+          buttonSize={sizes.mainButton}
+          onChange={setQty}
+        >
+          <AppText variant="display" isTabular>
+            {qty}
+          </AppText>
+          <AppText variant="meta" color={colors.textMuted}>
+            {t('orderDetail.item.orderedQty', { qty: item.qty })}
+          </AppText>
+        </Stepper>
+      )}
       <Notice
         tone={isOrderEmptied ? 'amber' : 'blue'}
         icon="info"
