@@ -61,9 +61,13 @@ class Database:
         except (OSError, asyncpg.PostgresError) as error:
             raise ServiceUnavailableError("The database refused the connection") from error
 
-    def open_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
-        """Open a session that commits, with its events, unless the block raises."""
-        return self._open_session(self.engine)
+    @asynccontextmanager
+    async def open_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Yield a session that commits, with its events, unless the block raises."""
+        async with self._open_session(self.engine) as session:
+            yield session
+            await flush_events(session)
+            await session.commit()
 
     def open_read_session(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Open a session in autocommit mode, which saves the round trips of BEGIN and COMMIT."""
@@ -74,8 +78,6 @@ class Database:
         try:
             async with AsyncSession(engine, expire_on_commit=False) as session:
                 yield session
-                await flush_events(session)
-                await session.commit()
         except _TRANSIENT_ERRORS as error:
             raise ServiceUnavailableError("No database connection is available") from error
         except exc.DBAPIError as error:

@@ -13,8 +13,9 @@ async def fetch_rows(
     session: AsyncSession, statement: Executable, **parameters: object
 ) -> Sequence[ColumnRow]:
     """Run `statement` on the connection of `session`, without flushing its pending changes."""
-    connection = await session.connection()
-    return (await connection.execute(statement, parameters)).all()
+    return await session.run_sync(
+        lambda sync_session: sync_session.connection().execute(statement, parameters).all()
+    )
 
 
 def convert_rows(rows: Sequence[ColumnRow]) -> list[dict[str, Any]]:
