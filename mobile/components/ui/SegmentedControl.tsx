@@ -10,8 +10,8 @@ import { Touchable } from './Touchable';
 interface Segment<Value> {
   value: Value;
   label: string;
-  /** A figure above the label. */
-  count?: number;
+  /** A figure above the label. Null keeps its space while it is unknown. */
+  count?: number | null;
   /** The colours while selected; amber by default. */
   selectedColors?: { fill: string; text: string };
 }
@@ -44,7 +44,7 @@ export function SegmentedControl<Value extends string>({
           <Touchable
             key={segment.value}
             role="tab"
-            aria-label={hasCount ? `${segment.label} (${count})` : segment.label}
+            aria-label={typeof count === 'number' ? `${segment.label} (${count})` : segment.label}
             aria-selected={isSelected}
             disabled={isDisabled}
             onPress={() => {
@@ -55,7 +55,7 @@ export function SegmentedControl<Value extends string>({
           >
             {hasCount && (
               <AppText variant="title" isTabular>
-                {count}
+                {count ?? '–'}
               </AppText>
             )}
             <AppText

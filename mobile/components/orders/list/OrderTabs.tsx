@@ -22,7 +22,7 @@ export function OrderTabs(props: OrderTabsProps): ReactNode {
   const openSegments = OPEN_TABS.map((tab) => ({
     value: tab,
     label: getStageLabel(tab),
-    count: openOrders?.filter(({ status }) => status === tab).length,
+    count: openOrders?.filter(({ status }) => status === tab).length ?? null,
   }));
   return (
     <SegmentedControl<BoardTab>
@@ -30,8 +30,7 @@ export function OrderTabs(props: OrderTabsProps): ReactNode {
       label={t('orders.tabsLabel')}
       segments={[
         ...openSegments,
-        // A segment with a count is laid out differently, so this one waits for the others.
-        { value: 'closed', label: t('orders.closedTab'), count: openOrders && closedCount },
+        { value: 'closed', label: t('orders.closedTab'), count: closedCount ?? null },
       ]}
     />
   );
