@@ -27,7 +27,7 @@ export const errors = {
   invalid_invite: 'This code is wrong, used or expired. Ask the owner for a new one.',
   invalid_reset_code: 'This code is wrong or expired.',
   invalid_transition: "That isn't possible at this stage of the order.",
-  invite_used: 'This invite has already been used.',
+  invite_used: 'This invite has already been used. Whoever joined with it can now sign in.',
   invoice_pdf_not_ready: 'The invoice is still being prepared. Try again soon.',
   last_item: 'An order needs at least one item. Reject or cancel it instead.',
   limit_exceeded: "You've reached the limit of {{limit}}. Delete one first.",

@@ -36,7 +36,7 @@ export const team = {
   },
   transfer: {
     label: 'Transfer ownership',
-    hint: 'The new owner manages the team. You stay on as staff, with every permission.',
+    hint: 'The new owner manages the team. You stay on as staff, with every permission. Unused invite codes stop working.',
     heading: 'Choose the new owner',
     noCandidates: 'The new owner has to join the team first.',
     title: 'Make {{name}} the owner of {{store}}?',
