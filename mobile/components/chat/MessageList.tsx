@@ -5,6 +5,7 @@ import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListCell } from '@/components/ui/ListCell';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { spacing } from '@/constants/theme';
 import type { Conversation } from '@/hooks/chat/useConversation';
@@ -70,6 +71,7 @@ export function MessageList({ orderId, conversation, listRef }: MessageListProps
   return (
     <View style={styles.container}>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={listRef}
         testID="message-list"
         data={rows}

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCell } from '@/components/ui/ListCell';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { PickerField, type PickerFieldOptions } from '@/components/ui/PickerField';
 import { SearchField } from '@/components/ui/SearchField';
@@ -32,6 +33,7 @@ function OptionSearch({ searchLabel, listOptions, value, onChange }: OptionSearc
         <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
       </View>
       <FlashList
+        CellRendererComponent={ListCell}
         // Each query's results start at the top.
         key={query}
         data={searchOptions(options, query)}

@@ -8,6 +8,7 @@ import { spacing } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { createNextPageLoader } from '@/utils/pagination';
 
+import { ListCell } from './ListCell';
 import { QueryPlaceholder } from './QueryPlaceholder';
 
 interface QueryListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
@@ -44,6 +45,7 @@ export function QueryList<Item>({
   );
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={items}
       contentContainerStyle={{ ...styles.content, paddingBottom: spacing.gutter + insets.bottom }}
       ItemSeparatorComponent={RowGap}
