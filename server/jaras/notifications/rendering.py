@@ -13,6 +13,7 @@ from jaras.notifications.translations import TRANSLATIONS, PluralForms, Translat
 
 
 def render_notification(row: ColumnRow, language: Language) -> NotificationRead:
+    """Render `row`, which must have every column of `Notification`, in `language`."""
     translation = TRANSLATIONS[language]
     template = translation.templates[row.kind]
     fields = row.parameters | _format_fields(row, translation)
